@@ -13,6 +13,13 @@ export type TimeOfDay = string;
 /** Returns the UTC offset of the phone's time zone at `timestamp` (epoch milliseconds). */
 export type GetUtcOffsetMs = (timestamp: number) => number;
 
+/** One reading of the phone's clock and time zone. */
+export interface ClockReading {
+  now: number;
+  timeZoneId: string;
+  getUtcOffsetMs: GetUtcOffsetMs;
+}
+
 export interface LocalTime {
   /** The local date, as days since 1970-01-01. */
   epochDay: number;

@@ -29,7 +29,9 @@ export interface RunLight extends Light {
 export interface RunConnection {
   id: string;
   name: string;
-  /** `bridge` if exported bridge schedules switch the lights off. */
+  /** Exported bridge schedules play the run, so the phone sends no steps. */
+  drivenByBridge: boolean;
+  /** The phone takes auto-off over from the bridge as soon as it must omit a light. */
   autoOffDriver: 'phone' | 'bridge';
   /** `final` sends auto-off, or the restore after a test. */
   stage: 'steps' | 'final' | 'closed';
@@ -48,9 +50,21 @@ export interface RunProgress {
   stepIntervalMs: number;
   /** True after the alarm was removed while holding: the run keeps its auto-off but wins no clash. */
   lightsReleased: boolean;
+  /** When a test was cancelled. It stays open until its lights are restored. */
+  cancelledAt: number | null;
   lights: RunLight[];
   connections: RunConnection[];
 }
 
 /** A run that has started and not yet closed. */
 export interface OpenRun extends RunLog, RunProgress {}
+
+/** Returns the lights of `connectionId` that the run still controls. */
+export function listControlledLights(run: OpenRun, connectionId: string): RunLight[] {
+  return run.lights.filter((light) => light.parentId === connectionId && light.status !== 'takenOver');
+}
+
+export function splitOpenRun(run: OpenRun): { log: RunLog; progress: RunProgress } {
+  const { stepIntervalMs, lightsReleased, cancelledAt, lights, connections, ...log } = run;
+  return { log, progress: { stepIntervalMs, lightsReleased, cancelledAt, lights, connections } };
+}

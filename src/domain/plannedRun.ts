@@ -11,6 +11,8 @@ export interface RunRequest extends RunIdentity {
   targetNames: string[];
   /** The physical lights. Empty in "IFTTT / Tasker only" mode. */
   lights: Light[];
+  /** The bridges whose exported schedules play this run. */
+  drivingBridgeIds: string[];
   timeline: RunTimeline;
 }
 
@@ -21,8 +23,6 @@ export interface PlannedRun extends RunRequest {
   alarmAt: number;
   /** The skip can be undone until `timeline.runStart`. */
   skipped: boolean;
-  /** The bridges whose exported schedules play this occurrence. */
-  drivingBridgeIds: string[];
 }
 
 export interface Clash {

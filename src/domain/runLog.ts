@@ -72,3 +72,7 @@ export interface RunLog extends RunIdentity {
   timeline: RunTimeline;
   events: RunEvent[];
 }
+
+export function getRunIdentity({ trigger, scheduleId, scheduleName, alarmAt }: RunIdentity): RunIdentity {
+  return { trigger, scheduleId, scheduleName, alarmAt };
+}

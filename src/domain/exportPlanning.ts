@@ -1,0 +1,151 @@
+import { dequal } from 'dequal';
+
+import type { AppData } from './appData';
+import type { BridgeExport, BridgeProgram, DesiredExport, ExportMode } from './bridgeExport';
+import { createBridgeProgram } from './bridgeProgram';
+import { findById, getById } from './collections';
+import { HOUR_MS, MINUTE_MS, type ClockReading } from './localTime';
+import type { UpcomingRun } from './plannedRun';
+import { listWeekOccurrences } from './recurrence';
+import type { CustomSchedule } from './schedule';
+import { expandTargets } from './targetExpansion';
+import { getRunEnd, planTimeline } from './timeline';
+
+/** The mode stays unchanged for this long after an occurrence, because the bridge's clock may be behind. */
+const CLOCK_SKEW_MARGIN_MS = MINUTE_MS;
+
+interface BridgeOccurrence {
+  key: string;
+  /** After this instant no bridge schedule of the occurrence can fire. */
+  endsAt: number;
+  /** A bridge follows the wall clock, so near a daylight-saving change it would drop or repeat commands. */
+  isNearOffsetChange: boolean;
+}
+
+export function getExportId(bridgeId: string, scheduleId: string): string {
+  return `${bridgeId}:${scheduleId}`;
+}
+
+/** Returns null if the schedule has nothing to export to the bridge. */
+function createDesiredProgram(
+  schedule: CustomSchedule,
+  bridgeId: string,
+  data: AppData,
+): BridgeProgram | null {
+  if (!schedule.exportToBridge || data.settings.iftttOnlyMode) return null;
+  const lights = expandTargets(schedule.targetIds, data.targets).filter(
+    (light) => light.parentId === bridgeId,
+  );
+  return lights.length > 0
+    ? createBridgeProgram(schedule, getById(data.profiles, schedule.profileId), lights)
+    : null;
+}
+
+export function isExportSynced(
+  record: BridgeExport,
+  desired: DesiredExport | undefined,
+  timeZoneId: string,
+): boolean {
+  return (
+    record.syncedAt !== null &&
+    record.timeZoneId === timeZoneId &&
+    record.mode === desired?.mode &&
+    dequal(record.program, desired.program)
+  );
+}
+
+/** Returns the exports of `schedule` that are enabled on their bridge and match its current settings. */
+export function listActiveExports(
+  schedule: CustomSchedule,
+  data: AppData,
+  clock: ClockReading,
+): BridgeExport[] {
+  return data.bridgeExports.filter((record) => {
+    if (record.scheduleId !== schedule.id) return false;
+    const program = createDesiredProgram(schedule, record.bridgeId, data);
+    return (
+      program &&
+      isExportSynced(record, { scheduleId: schedule.id, program, mode: 'enabled' }, clock.timeZoneId)
+    );
+  });
+}
+
+/** Returns the occurrence that a bridge would be playing or would play next, whether or not it is planned. */
+function findBridgeOccurrence(
+  schedule: CustomSchedule,
+  data: AppData,
+  clock: ClockReading,
+): BridgeOccurrence | undefined {
+  const profile = getById(data.profiles, schedule.profileId);
+  const occurrences = [
+    ...listWeekOccurrences(schedule, -1, clock),
+    ...listWeekOccurrences(schedule, 6, clock),
+  ];
+  for (const { key, alarmAt } of occurrences) {
+    const timeline = planTimeline(profile, alarmAt);
+    const runEnd = getRunEnd(timeline);
+    const isNearOffsetChange =
+      clock.getUtcOffsetMs(timeline.runStart - HOUR_MS) !== clock.getUtcOffsetMs(runEnd + HOUR_MS);
+    const endsAt = isNearOffsetChange ? runEnd + HOUR_MS : runEnd;
+    if (clock.now < endsAt + CLOCK_SKEW_MARGIN_MS) return { key, endsAt, isNearOffsetChange };
+  }
+  return undefined;
+}
+
+export interface ExportContext {
+  data: AppData;
+  upcomingRuns: readonly UpcomingRun[];
+  clock: ClockReading;
+}
+
+function getWaitingMode(
+  schedule: CustomSchedule,
+  record: BridgeExport | undefined,
+  context: ExportContext,
+): ExportMode {
+  const { data, upcomingRuns, clock } = context;
+  const occurrence = findBridgeOccurrence(schedule, data, clock);
+  if (!schedule.enabled || !occurrence || occurrence.isNearOffsetChange) return 'disabled';
+  if (clock.now >= occurrence.endsAt) return record?.mode ?? 'disabled';
+
+  const run = upcomingRuns.find(({ occurrenceKey }) => occurrenceKey === occurrence.key);
+  return run && !run.skipped && !run.clash?.winnerHasStarted ? 'enabled' : 'disabled';
+}
+
+function getDesiredExport(
+  schedule: CustomSchedule,
+  bridgeId: string,
+  context: ExportContext,
+): DesiredExport | null {
+  const { data } = context;
+  const record = findById(data.bridgeExports, getExportId(bridgeId, schedule.id));
+  const openRun = data.openRuns.find((run) => run.scheduleId === schedule.id);
+  const runConnection = openRun && findById(openRun.connections, bridgeId);
+  if (record && runConnection?.drivenByBridge) {
+    // A started run keeps its profile and lights, so edits reach the bridge after it has closed.
+    const mode = runConnection.autoOffDriver === 'bridge' ? 'enabled' : 'autoOffDisabled';
+    return { scheduleId: schedule.id, program: record.program, mode };
+  }
+
+  const program = createDesiredProgram(schedule, bridgeId, data);
+  if (!program) return null;
+  return {
+    scheduleId: schedule.id,
+    program,
+    mode: openRun ? 'disabled' : getWaitingMode(schedule, record, context),
+  };
+}
+
+/** Returns everything that the bridge must store now. */
+export function listDesiredExports(bridgeId: string, context: ExportContext): DesiredExport[] {
+  return context.data.schedules.flatMap((schedule) => getDesiredExport(schedule, bridgeId, context) ?? []);
+}
+
+/** Returns the instants at which an export's mode may change because its occurrence has passed. */
+export function listExportDeadlines(data: AppData, clock: ClockReading): number[] {
+  return data.bridgeExports.flatMap(({ scheduleId }) => {
+    const schedule = findById(data.schedules, scheduleId);
+    const occurrence = schedule?.enabled ? findBridgeOccurrence(schedule, data, clock) : undefined;
+    return occurrence ? occurrence.endsAt + CLOCK_SKEW_MARGIN_MS : [];
+  });
+}
