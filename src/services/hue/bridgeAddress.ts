@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+const MAX_PORT = 65535;
+/** Keeping port 80 would make the HTTPS attempt fail, and downgrade a bridge that supports HTTPS. */
+const DEFAULT_PORTS = [80, 443];
+const HOST_AND_PORT_PATTERN = /^(\[.+\]|[^:]+)(?::(\d+))?$/;
+
+function normalizeIpv6(text: string): string | null {
+  const addressWithoutZone = text.replace(/%\w+$/, '');
+  return z.regexes.ipv6.test(addressWithoutZone) ? `[${text}]` : null;
+}
+
+function normalizeHost(host: string): string | null {
+  if (host.startsWith('[')) return normalizeIpv6(host.slice(1, -1));
+  if (!/^[\d.]+$/.test(host)) return z.regexes.hostname.test(host) ? host : null;
+  // A resolver can read a number with a leading zero as octal.
+  const ipv4 = host.replace(/\b0+(?=\d)/g, '').replace(/\.$/, '');
+  return z.regexes.ipv4.test(ipv4) ? ipv4 : null;
+}
+
+/** Returns the host, with its port unless that is a default one, or null if `text` is not an address. */
+export function normalizeBridgeAddress(text: string): string | null {
+  const authority = text
+    .toLowerCase()
+    // In many locales the numeric keypad has a comma instead of a full stop.
+    .replace(/,/g, '.')
+    .replace(/\s*([.:/])\s*/g, '$1')
+    .trim()
+    .replace(/^https?:\/\//, '')
+    .replace(/[/?#].*$/, '');
+  const match = HOST_AND_PORT_PATTERN.exec(authority);
+  if (!match) return normalizeIpv6(authority);
+  const [, hostText = '', portText = '443'] = match;
+  const host = normalizeHost(hostText);
+  const port = Number(portText);
+  if (host === null || port < 1 || port > MAX_PORT) return null;
+  return DEFAULT_PORTS.includes(port) ? host : `${host}:${port}`;
+}
