@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { sizes, spacing } from '@/constants/theme';
+import { type ColorName, sizes, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -20,6 +20,7 @@ interface InlineNoteProps {
   tone?: NoteTone;
   /** Replaces the tone's icon. */
   icon?: IconName;
+  iconColor?: ColorName;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,13 +29,13 @@ export function InlineNote({
   children,
   tone = 'info',
   icon = TONES[tone].icon,
+  iconColor = TONES[tone].color,
   style,
 }: InlineNoteProps): ReactNode {
-  const { color } = TONES[tone];
   return (
     <View aria-live={tone === 'error' ? 'polite' : undefined} style={[styles.note, style]}>
-      <Icon name={icon} color={color} size={sizes.smallIcon} />
-      <AppText variant="caption" color={color} style={styles.text}>
+      <Icon name={icon} color={iconColor} size={sizes.smallIcon} />
+      <AppText variant="caption" color={TONES[tone].color} style={styles.text}>
         {children}
       </AppText>
     </View>

@@ -37,6 +37,24 @@ export const lightColors = {
   kelvinColors: ['#FF660D', '#FF8A2B', '#FFBB78', '#FFD9B3', '#FFECD9', '#FFF9F5'],
 } as const;
 
+/** White text keeps 4.5:1 on every `gradient` stop. `glow` is drawn at the horizon, below the text. */
+export const skyColors = {
+  night: { gradient: ['#0A0C19', '#12142B', '#221E3C'], glow: '#3A2744' },
+  predawn: { gradient: ['#0B0E25', '#1D1A42', '#64295A'], glow: '#D96A35' },
+  twilight: { gradient: ['#07123A', '#0E2A6E', '#1646A0'], glow: '#5AA9FF' },
+  sunrise: { gradient: ['#261B45', '#6E2B4B', '#C4452A'], glow: '#FF9A3C' },
+  daylight: { gradient: ['#27508F', '#77547F', '#C2502C'], glow: '#FFC56B' },
+} as const;
+
+export const landscapeColors = {
+  lowSun: '#FFB25C',
+  highSun: '#FFE9C2',
+  hill: '#2A1A26',
+  /** Cards and pills that lie on the sky. */
+  scrim: 'rgba(10, 10, 16, 0.62)',
+  track: 'rgba(255, 255, 255, 0.22)',
+} as const;
+
 export const typography = {
   hero: { fontSize: 84, lineHeight: 92, fontWeight: '300', letterSpacing: -2 },
   cardTime: { fontSize: 40, lineHeight: 46, fontWeight: '700' },

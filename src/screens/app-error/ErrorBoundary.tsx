@@ -1,0 +1,31 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+import { AppErrorScreen } from './AppErrorScreen';
+
+interface ErrorBoundaryProps extends PropsWithChildren {
+  onError: (error: unknown) => void;
+}
+
+interface ErrorBoundaryState {
+  failure: { error: unknown } | null;
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  state: ErrorBoundaryState = { failure: null };
+
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    return { failure: { error } };
+  }
+
+  componentDidCatch(error: unknown): void {
+    this.props.onError(error);
+  }
+
+  render(): ReactNode {
+    const { failure } = this.state;
+    if (!failure) return this.props.children;
+    return (
+      <AppErrorScreen kind="crash" error={failure.error} onRetry={() => this.setState({ failure: null })} />
+    );
+  }
+}

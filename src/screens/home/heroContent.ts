@@ -1,0 +1,115 @@
+import { getCurveState } from '@/domain/curve';
+import type { OpenRun } from '@/domain/openRun';
+import { findNextRun } from '@/domain/plannedRun';
+import { getHoldEnd, getRunEnd, getRunPhase } from '@/domain/timeline';
+import { formatPercent } from '@/hooks/textFormat';
+import { formatDuration } from '@/hooks/timeFormat';
+
+import type { HomeInput } from './homeModel';
+import { findPrimaryRun, isRunDisconnected } from './serviceState';
+
+const NOON_MINUTE = 12 * 60;
+
+export type HeroContent =
+  | { type: 'time' | 'brightness'; caption: string; value: string; detail: string }
+  | { type: 'message'; title: string; detail: string };
+
+function createMessage(title: string, detail: string): HeroContent {
+  return { type: 'message', title, detail };
+}
+
+function createCountdown(caption: string, timestamp: number, { now, timeFormat }: HomeInput): HeroContent {
+  return {
+    type: 'time',
+    caption,
+    value: timeFormat.formatTime(timestamp),
+    detail: `in ${formatDuration(timestamp - now)}`,
+  };
+}
+
+function describeNextChange({ trigger, profile, timeline }: OpenRun, { now, settings }: HomeInput): string {
+  const runEnd = getRunEnd(timeline);
+  const timeToRunEnd = formatDuration(runEnd - now);
+  if (now >= runEnd) return 'Finishing…';
+  if (trigger === 'test' || settings.iftttOnlyMode) return `${timeToRunEnd} left`;
+  if (now < timeline.sunriseEnd && timeline.sunriseEnd <= runEnd) {
+    return `${profile.endBri > profile.startBri ? 'Full light' : 'Ends'} in ${formatDuration(timeline.sunriseEnd - now)}`;
+  }
+  return `${timeline.autoOffAt === null ? 'Wake up' : 'Lights off'} in ${timeToRunEnd}`;
+}
+
+function getOpenRunHero(run: OpenRun, input: HomeInput): HeroContent {
+  const { now, minuteOfDay, timeFormat } = input;
+  const { profile, timeline } = run;
+  if (isRunDisconnected(run)) {
+    const retryEnd = getHoldEnd(timeline);
+    return createMessage(
+      "Can't reach your lights",
+      run.reason === 'unreachable' && now < retryEnd
+        ? `Foredawn keeps trying until ${timeFormat.formatTime(retryEnd)}.`
+        : "This sunrise couldn't be played.",
+    );
+  }
+  if (getRunPhase(timeline, now) === 'twilight')
+    return createCountdown('Sunrise starts at', timeline.sunriseStart, input);
+  const greeting = minuteOfDay < NOON_MINUTE ? 'Good morning' : 'Time to rise';
+  return {
+    type: 'brightness',
+    caption: run.trigger === 'test' ? 'Test sunrise' : greeting,
+    value: formatPercent(getCurveState(profile, timeline, now).brightness),
+    detail: describeNextChange(run, input),
+  };
+}
+
+function getIdleHero({
+  phoneAlarm,
+  follow,
+  upcomingRuns,
+  now,
+  timeFormat,
+  getAppLabel,
+}: HomeInput): HeroContent {
+  const skippedRun = upcomingRuns.find((run) => run.skipped);
+  if (skippedRun) {
+    return createMessage(
+      'Sunrise skipped',
+      `Your lights stay off ${timeFormat.formatDayPhrase(skippedRun.alarmAt, now)}.`,
+    );
+  }
+  if (!follow.enabled)
+    return createMessage('No sunrise planned', 'Follow your phone alarm, or add a schedule.');
+  switch (phoneAlarm.type) {
+    case 'none':
+      return createMessage('No alarm found', 'Set one in your clock app and the sunrise will follow it.');
+    case 'hidden':
+      return createMessage(
+        'Alarm hidden',
+        `${getAppLabel(phoneAlarm.maskedBy.sourcePackage) ?? 'Another app'} hides any later alarm until ${timeFormat.formatTime(phoneAlarm.maskedBy.triggerAt)} ${timeFormat.formatDayPhrase(phoneAlarm.maskedBy.triggerAt, now)}.`,
+      );
+    case 'outsideActiveHours':
+      return createMessage(
+        'Alarm outside active hours',
+        `Only alarms from ${timeFormat.formatTimeOfDay(follow.activeStart)} to ${timeFormat.formatTimeOfDay(follow.activeEnd)} get a sunrise.`,
+      );
+    case 'followUp':
+      return createMessage('Alarm snoozed', 'A snooze or backup alarm starts no second sunrise.');
+    default:
+      return createMessage(
+        'No sunrise planned',
+        "This alarm's sunrise is over. Your next alarm gets a new one.",
+      );
+  }
+}
+
+/** Returns the answer to "will the light come on, and when?". */
+export function getHeroContent(input: HomeInput): HeroContent {
+  const openRun = findPrimaryRun(input);
+  if (openRun) return getOpenRunHero(openRun, input);
+  const sunriseStart = findNextRun(input.upcomingRuns)?.timeline.sunriseStart;
+  if (sunriseStart === undefined) return getIdleHero(input);
+  return createCountdown(
+    `Sunrise starts ${input.timeFormat.formatDayPhrase(sunriseStart, input.now)} at`,
+    sunriseStart,
+    input,
+  );
+}

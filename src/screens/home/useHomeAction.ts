@@ -1,0 +1,53 @@
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCommand } from '@/hooks/useCommand';
+import { useDependencies } from '@/hooks/useDependencies';
+import { useEngine } from '@/hooks/useEngine';
+
+import type { HomeAction } from './homeModel';
+
+const OPERATIONS: Partial<Record<HomeAction['type'], string>> = {
+  openClockApp: 'open your clock app',
+  dismissFailedRun: 'dismiss the error',
+  skipRun: 'skip the sunrise',
+  undoSkip: 'undo the skip',
+  stopRun: 'stop the sunrise',
+};
+
+/** Returns the press handler that performs `action`, or undefined without one. */
+export function useHomeAction(action: HomeAction | undefined): (() => void) | undefined {
+  const engine = useEngine();
+  const navigation = useAppNavigation();
+  const { installedApps, permissions } = useDependencies();
+
+  const [performAction] = useCommand((action && OPERATIONS[action.type]) ?? 'open the settings', async () => {
+    switch (action?.type) {
+      case 'openTab':
+        return navigation.navigate('Tabs', { screen: action.tab });
+      case 'openScreen':
+        return navigation.navigate(action.screen);
+      case 'editSchedule':
+        return navigation.navigate('ScheduleEditor', { scheduleId: action.scheduleId });
+      case 'reconnect':
+        return action.connection.source === 'hue'
+          ? navigation.navigate('BridgePairing', { bridgeId: action.connection.id })
+          : navigation.navigate('LifxToken', { accountId: action.connection.id });
+      case 'openClockApp':
+        return installedApps.openClockApp(action.packageName);
+      case 'requestPermission':
+        await permissions.requestPermission(action.kind);
+        return engine.refreshPermissions();
+      case 'openNotificationSettings':
+        return permissions.openNotificationSettings();
+      case 'dismissFailedRun':
+        return engine.dismissFailedRun();
+      case 'skipRun':
+        return engine.skipRun(action.occurrenceKey);
+      case 'undoSkip':
+        return engine.undoSkip(action.occurrenceKey);
+      case 'stopRun':
+        return engine.stopRun(action.runId);
+    }
+  });
+
+  return action && performAction;
+}

@@ -1,0 +1,34 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+
+import { useEngine } from '@/hooks/useEngine';
+import { useEngineStatus } from '@/hooks/useEngineStatus';
+
+import { GateStepScreen } from './GateStepScreen';
+import { type GateStep, getGateSteps, isStepGranted } from './gateSteps';
+
+/** Renders `children` only when no permission step is pending. */
+export function PermissionGate({ children }: PropsWithChildren): ReactNode {
+  const engine = useEngine();
+  const permissions = useEngineStatus((status) => status.permissions);
+  const isGateCompleted = useEngineStatus((status) => status.settings.permissionGateCompleted);
+  const [skippedSteps, setSkippedSteps] = useState<GateStep[]>([]);
+
+  const steps = getGateSteps(permissions, isGateCompleted);
+  const pendingStep = steps.find((step) => !isStepGranted(step, permissions) && !skippedSteps.includes(step));
+
+  useEffect(() => {
+    if (pendingStep || isGateCompleted) return;
+    engine
+      .updateSettings({ permissionGateCompleted: true })
+      .catch((error: unknown) => engine.logError('updateSettings', error));
+  }, [engine, pendingStep, isGateCompleted]);
+
+  if (!pendingStep) return children;
+  return (
+    <GateStepScreen
+      step={pendingStep}
+      steps={steps}
+      onSkip={() => setSkippedSteps([...skippedSteps, pendingStep])}
+    />
+  );
+}
