@@ -21,6 +21,7 @@ export const colors = {
   /** Below 4.5:1 on `surfaceRaised`. */
   danger: '#FF453A',
   dangerSurface: '#2E1817',
+  bridgeCase: '#EBEBED',
   ripple: 'rgba(255, 255, 255, 0.12)',
   backdrop: 'rgba(0, 0, 0, 0.7)',
   transparent: 'transparent',

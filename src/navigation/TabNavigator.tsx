@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { TabParamList } from '@/constants/routes';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { LightsScreen } from '@/screens/lights/LightsScreen';
 
 import { TabBar } from './TabBar';
 
@@ -12,6 +13,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Lights" component={LightsScreen} />
     </Tab.Navigator>
   );
 }
