@@ -5,7 +5,7 @@ import type { CommandObserver, LightDriver } from '@/services/lightDriver';
 
 import { convertToFakeColor } from './fakeColor';
 
-export type DriverCall =
+type DriverCall =
   { method: 'listTargets' | 'readLights' } | { method: 'sendCommands'; commands: LightCommand[] };
 
 function applyAction(reading: LightReading, action: LightAction): LightReading {

@@ -21,7 +21,6 @@ const LIGHT_TYPES: Record<LightType, { typeName: string; fields: string[] }> = {
 };
 const COLOR_MODES = { kelvin: 'ct', hueSaturation: 'hs', xy: 'xy' };
 const DEFAULT_TRANSITION_TIME = 4;
-const BRI_PER_PERCENT = 253 / 99;
 
 export class FakeHueLight extends FakeLight {
   readonly type: LightType;
@@ -47,7 +46,7 @@ export class FakeHueLight extends FakeLight {
     const { on, transitiontime = DEFAULT_TRANSITION_TIME } = allParameters;
     const parameters = on || this.getTargetState().on ? this.pickSupportedFields(allParameters) : {};
     const color = this.selectColor(parameters);
-    let brightness = parameters.bri === undefined ? undefined : 1 + (parameters.bri - 1) / BRI_PER_PERCENT;
+    let brightness = parameters.bri === undefined ? undefined : 1 + ((parameters.bri - 1) * 99) / 253;
     if (this.isIkea && color && transitiontime > 0) brightness = undefined;
     // A light that is switched off with a transition time comes back at its minimum brightness.
     if (on === false && parameters.transitiontime !== undefined) brightness = 1;
@@ -61,7 +60,7 @@ export class FakeHueLight extends FakeLight {
     const ctRange = { min: Math.floor(1e6 / this.maxKelvin), max: Math.floor(1e6 / this.minKelvin) };
     const state = this.pickSupportedFields({
       on,
-      bri: Math.round(1 + (brightness - 1) * BRI_PER_PERCENT),
+      bri: Math.round(1 + ((brightness - 1) * 253) / 99),
       ...this.getHueAndSat(),
       xy: getChromaticity(color),
       ct: color.mode === 'kelvin' ? Math.min(ctRange.max, Math.round(1e6 / color.kelvin)) : ctRange.min,

@@ -27,7 +27,7 @@ export interface StateBody extends ColorFields {
 }
 
 /** With `ctAndXy`, each light of a group takes the field that it supports. */
-export type WhiteEncoding = 'ct' | 'xy' | 'ctAndXy';
+type WhiteEncoding = 'ct' | 'xy' | 'ctAndXy';
 
 function encodeColor(color: LightColor | null, whiteEncoding: WhiteEncoding): ColorFields {
   if (color === null) return {};
