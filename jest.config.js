@@ -15,6 +15,9 @@ module.exports = {
       displayName: 'android',
       preset: 'jest-expo/android',
       testMatch: ['<rootDir>/{src,dev,tests}/**/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpAndroid.ts'],
+      // Toasts and animations use JavaScript timers, which must not fire between a test's steps.
+      fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
       moduleNameMapper,
     },
   ],

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { expandTargets, getFollowTargetIds } from '@/domain/targetExpansion';
 import type { Engine, EngineStatus } from '@/engine/engine';
 
+import { useDependencies } from './useDependencies';
 import { useEngine } from './useEngine';
-import { useIsAppVisible } from './useVisibility';
 
 function hasLightFault({ connections, follow, schedules, targets }: EngineStatus): boolean {
   const usedTargetIds = [
@@ -26,9 +26,12 @@ async function refreshStatus(engine: Engine): Promise<void> {
 /** Reads what the user may have changed outside the app. The engine outlives the activity, so a mount counts too. */
 export function useRefreshOnResume(): void {
   const engine = useEngine();
-  const isAppVisible = useIsAppVisible();
+  const { appVisibility } = useDependencies();
   useEffect(() => {
-    if (isAppVisible)
-      refreshStatus(engine).catch((error: unknown) => engine.logError('refreshStatus', error));
-  }, [engine, isAppVisible]);
+    function handleVisibilityChange(isVisible: boolean): void {
+      if (isVisible) refreshStatus(engine).catch((error: unknown) => engine.logError('refreshStatus', error));
+    }
+    handleVisibilityChange(true);
+    return appVisibility.addVisibilityListener(handleVisibilityChange);
+  }, [appVisibility, engine]);
 }
