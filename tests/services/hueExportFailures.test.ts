@@ -1,6 +1,7 @@
 import type { DesiredExport } from '@/domain/bridgeExport';
 import { TransportError } from '@/platform/network';
 import { HueExporter } from '@/services/hue/hueExporter';
+import { createJsonResponse } from '@dev/fake-services/fakeService';
 import type { FakeHueBridge } from '@dev/fake-services/hue/fakeHueBridge';
 
 import { createExport, createTestExporter, listResources } from './testExports';
@@ -27,6 +28,12 @@ function dropResponse(bridge: FakeHueBridge, requestIndex: number) {
     if (requestCount === requestIndex + 1) throw new TransportError('timeout');
     return response;
   };
+}
+
+function refuseRequests(bridge: FakeHueBridge, method: string) {
+  const handleRequest = bridge.handleRequest.bind(bridge);
+  bridge.handleRequest = (request) =>
+    request.method === method ? createJsonResponse(200, [{ error: { type: 7 } }]) : handleRequest(request);
 }
 
 async function createSyncedExporter(desiredExports: DesiredExport[]) {
@@ -153,4 +160,21 @@ test('treats a schedule that is already gone as deleted', async () => {
   await exporter.syncExports([]);
 
   expect(listResources(bridge)).toEqual({ schedules: [], groups: [] });
+});
+
+test('removes an export that the bridge refuses to disable', async () => {
+  const { exporter, bridge } = await createSyncedExporter([createExport()]);
+  refuseRequests(bridge, 'PUT');
+
+  const results = await exporter.syncExports([createExport({ mode: 'disabled' })]);
+
+  expect(results).toMatchObject([{ failure: 'rejected' }]);
+  expect(listResources(bridge)).toEqual({ schedules: [], groups: [] });
+});
+
+test('rejects when the bridge refuses a deletion', async () => {
+  const { exporter, bridge } = await createSyncedExporter([createExport()]);
+  refuseRequests(bridge, 'DELETE');
+
+  await expect(exporter.syncExports([])).rejects.toMatchObject({ kind: 'badResponse' });
 });
