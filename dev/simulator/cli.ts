@@ -9,6 +9,7 @@ const USAGE = 'Usage: npm run --silent simulate -- [--json] FILE...';
 
 function reportError(context: string, error: Error): void {
   console.error(`${context}: ${error.message}`);
+  if (error.cause instanceof Error) reportError('Caused by', error.cause);
   process.exitCode = 1;
 }
 
