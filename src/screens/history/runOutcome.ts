@@ -1,0 +1,160 @@
+import type { IconName } from '@/components/Icon';
+import type { ColorName } from '@/constants/theme';
+import type { CancelReason, FailureReason, RunEvent, RunLog } from '@/domain/runLog';
+import { capitalizeText, formatClashCause, formatNames } from '@/hooks/textFormat';
+
+export interface RunFix {
+  title: string;
+  advice: string;
+  destination: 'Lights' | 'Schedules' | 'Permissions' | 'AlarmSource';
+}
+
+interface Explanation {
+  /** A few words, for the list. */
+  summary: string;
+  cause: string;
+  fix?: RunFix;
+}
+
+export interface RunOutcome extends Explanation {
+  icon: IconName;
+  color: ColorName;
+}
+
+/** Returns the names of the connections or lights in the events of one type, or '' if there is no such event. */
+function formatEventSubjects({ events }: RunLog, type: RunEvent['type']): string {
+  const names = events
+    .filter((event) => event.type === type)
+    .flatMap((event) => {
+      if ('lightNames' in event) return event.lightNames;
+      return 'connectionName' in event ? [event.connectionName] : [];
+    });
+  return formatNames([...new Set(names)]);
+}
+
+function explainUnreachable(run: RunLog): Explanation {
+  const names = formatEventSubjects(run, 'unreachable');
+  const lastEvent = run.events.findLast(({ type }) => type === 'unreachable' || type === 'recovered');
+  const effect =
+    lastEvent?.type === 'recovered'
+      ? 'The lights rejoined the sunrise when the connection came back.'
+      : "From then on, Foredawn couldn't change those lights.";
+  return {
+    summary: `${names} didn't answer`,
+    cause: `Foredawn tried four times to reach ${names}. ${effect}`,
+    fix: {
+      title: 'Check your lights',
+      advice: 'Keep them powered, and your phone on Wi-Fi overnight',
+      destination: 'Lights',
+    },
+  };
+}
+
+const EXPLAINERS: Record<CancelReason | FailureReason, (run: RunLog) => Explanation> = {
+  unreachable: explainUnreachable,
+  unauthorized: (run) => ({
+    summary: `${formatEventSubjects(run, 'unauthorized')} refused access`,
+    cause: "The pairing or token was no longer valid, so Foredawn couldn't change those lights.",
+    fix: {
+      title: 'Connect it again',
+      advice: 'Your selection and schedules are kept',
+      destination: 'Lights',
+    },
+  }),
+  missed: () => ({
+    summary: 'Missed',
+    cause:
+      'Your phone was off, had restarted without being unlocked, or stopped Foredawn. The lights stayed off.',
+    fix: {
+      title: 'Check the battery settings',
+      advice: 'Let Foredawn run overnight',
+      destination: 'Permissions',
+    },
+  }),
+  noLights: ({ trigger }) => ({
+    summary: 'No lights to switch on',
+    cause: 'No light was selected, or the selected ones were no longer available.',
+    fix: {
+      title: 'Choose lights',
+      advice: 'So that the next sunrise can play',
+      destination: trigger === 'schedule' ? 'Schedules' : 'Lights',
+    },
+  }),
+  alarmChanged: () => ({
+    summary: 'Cancelled: alarm changed',
+    cause: 'Your alarm was moved or switched off during the sunrise. The lights were left as they were.',
+    fix: {
+      title: "Didn't change your alarm?",
+      advice: 'Check which apps Foredawn follows',
+      destination: 'AlarmSource',
+    },
+  }),
+  triggerChanged: ({ trigger }) =>
+    trigger === 'schedule'
+      ? {
+          summary: 'Cancelled: schedule changed',
+          cause: 'The schedule was moved, switched off or deleted during the sunrise.',
+        }
+      : {
+          summary: 'Cancelled: follow switched off',
+          cause: '“Follow phone alarm” was switched off during the sunrise.',
+        },
+  clash: ({ clashWinner, trigger }) => {
+    const summary = 'Cancelled: lights in use';
+    if (trigger === 'test' || !clashWinner)
+      return { summary, cause: 'Another sunrise needed the same lights.' };
+    return {
+      summary,
+      cause: `${capitalizeText(formatClashCause({ winner: clashWinner, winnerHasStarted: true, lightName: '' }))}, and was using one of the same lights.`,
+      fix: {
+        title: 'Keep them apart',
+        advice: 'Give one another time, or other lights',
+        destination: 'Schedules',
+      },
+    };
+  },
+  skipped: () => ({
+    summary: 'Skipped',
+    cause: 'You or one of your automations skipped this sunrise. Later ones are not affected.',
+  }),
+  stopped: ({ trigger }) => ({
+    summary: 'Stopped',
+    cause:
+      trigger === 'test'
+        ? 'The test was stopped before its end.'
+        : 'You or one of your automations stopped this sunrise. The lights were left as they were.',
+  }),
+};
+
+function describeCompletion(run: RunLog): RunOutcome {
+  const unresponsiveNames = formatEventSubjects(run, 'notResponding');
+  if (unresponsiveNames === '') {
+    const cause =
+      run.targetNames.length > 0
+        ? 'The sunrise played to its end.'
+        : 'In IFTTT / Tasker only mode, a sunrise controls no lights.';
+    return { icon: 'checkmark-circle-outline', color: 'success', summary: 'Completed', cause };
+  }
+  return {
+    icon: 'warning-outline',
+    color: 'warning',
+    summary: `${unresponsiveNames} didn't respond`,
+    cause: 'The sunrise played, but not every light answered.',
+    fix: {
+      title: 'Check the wall switch',
+      advice: 'A smart light needs power all night',
+      destination: 'Lights',
+    },
+  };
+}
+
+export function describeOutcome(run: RunLog): RunOutcome {
+  if (run.reason !== null) {
+    const explanation = EXPLAINERS[run.reason](run);
+    return run.state === 'failed'
+      ? { icon: 'alert-circle-outline', color: 'danger', ...explanation }
+      : { icon: 'remove-circle-outline', color: 'textSecondary', ...explanation };
+  }
+  if (run.state === 'done') return describeCompletion(run);
+  return { icon: 'sunny', color: 'accent', summary: 'In progress', cause: "This sunrise hasn't ended yet." };
+}

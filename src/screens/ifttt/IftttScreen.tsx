@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { DiscardDialog } from '@/components/ConfirmDialog';
+import { InlineNote } from '@/components/InlineNote';
+import { SectionLabel } from '@/components/SectionLabel';
+import { SwitchRow } from '@/components/SelectionRows';
+import { StackScreen } from '@/components/StackScreen';
+import { TextField } from '@/components/TextField';
+import { iftttInputSchema } from '@/domain/ifttt';
+import { showToast } from '@/hooks/toasts';
+import { useCommand } from '@/hooks/useCommand';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useEngine } from '@/hooks/useEngine';
+import { useEngineStatus } from '@/hooks/useEngineStatus';
+import { useForm } from '@/hooks/useForm';
+
+import { KeySection } from './KeySection';
+import { TestEventButton } from './TestEventButton';
+
+const EVENT_FIELDS = [
+  { name: 'startEvent', label: 'Start event' },
+  { name: 'endEvent', label: 'End event' },
+] as const;
+
+const inputWithKeySchema = iftttInputSchema.refine(({ key }) => key !== '', {
+  path: ['key'],
+  error: 'Paste your Webhooks key',
+});
+
+export function IftttScreen(): ReactNode {
+  const engine = useEngine();
+  const { hasKey, ...storedValues } = useEngineStatus((status) => status.ifttt);
+  const form = useForm(hasKey ? iftttInputSchema : inputWithKeySchema, { ...storedValues, key: '' });
+  const { discardDialogProps, closeScreen } = useDiscardConfirmation(form.hasChanges);
+
+  const [saveIfttt, isSaving] = useCommand('save the IFTTT settings', async () => {
+    const input = form.validateValues();
+    if (!input) return;
+    await engine.saveIfttt(input);
+    showToast('success', 'IFTTT settings saved');
+    closeScreen();
+  });
+
+  function changeKey(key: string): void {
+    const isFirstKey = !hasKey && form.values.key === '';
+    form.updateValues(isFirstKey ? { key, enabled: true } : { key });
+  }
+
+  return (
+    <StackScreen
+      title="IFTTT"
+      navigationIcon="close"
+      footer={<Button label="Save" loading={isSaving} onPress={saveIfttt} />}
+    >
+      <SwitchRow
+        icon="flash-outline"
+        title="Send events"
+        subtitle="When a sunrise starts and ends"
+        value={form.values.enabled}
+        onValueChange={(enabled) => form.updateValues({ enabled })}
+      />
+      <KeySection hasKey={hasKey} value={form.values.key} error={form.errors.key} onChangeText={changeKey} />
+
+      <SectionLabel>Event names</SectionLabel>
+      {EVENT_FIELDS.map(({ name, label }) => (
+        <TextField
+          key={name}
+          label={label}
+          value={form.values[name]}
+          error={form.errors[name]}
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChangeText={(text) => form.updateValues({ [name]: text })}
+        />
+      ))}
+      <TestEventButton validateValues={form.validateValues} />
+      <InlineNote>
+        In your applet, value1 is the trigger, value2 the state and value3 the wake time.
+      </InlineNote>
+      <DiscardDialog {...discardDialogProps} />
+    </StackScreen>
+  );
+}
