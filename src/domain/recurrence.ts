@@ -57,3 +57,8 @@ export function listOccurrences(
   );
   return occurrences.slice(lastPastIndex + 1).filter(({ alarmAt }) => alarmAt > schedule.savedAt);
 }
+
+/** Returns true if the occurrence was planned for the schedule's current `time`. */
+export function matchesScheduleTime(occurrenceKey: string | null, { time }: CustomSchedule): boolean {
+  return occurrenceKey?.endsWith(`:${time}`) ?? false;
+}

@@ -39,3 +39,7 @@ export function getScheduleSchema(iftttOnlyMode: boolean): z.ZodType<ScheduleInp
 export function getScheduleName({ name }: Pick<ScheduleInput, 'name'>): string {
   return name || 'Schedule';
 }
+
+export function createSavedSchedule(input: ScheduleInput, savedAt: number): CustomSchedule {
+  return { ...input, weekdays: [...new Set(input.weekdays)].sort(), savedAt, exportFailure: null };
+}

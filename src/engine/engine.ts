@@ -15,6 +15,7 @@ import type { RunLog } from '@/domain/runLog';
 import type { CustomSchedule, ScheduleInput } from '@/domain/schedule';
 import type { AppSettings } from '@/domain/settings';
 import type { PermissionState } from '@/platform/permissions';
+import type { ProbeResult } from '@/services/hue/bridgePairing';
 
 /** What the UI shows. A field keeps its reference until its content changes. */
 export interface EngineStatus {
@@ -47,9 +48,7 @@ export interface EngineStatus {
 /** `busy`: a started run is open on one of the lights, or another test is playing. */
 export type TestRunResult = 'started' | 'noLights' | 'busy';
 
-export type ProbeResult =
-  | { type: 'found'; endpoint: BridgeEndpoint }
-  | { type: 'invalidAddress' | 'unreachable' | 'notABridge' | 'untrustedCertificate' };
+export type { ProbeResult };
 
 export type PairingResult = 'paired' | 'linkButtonNotPressed' | 'unreachable' | 'cancelled';
 

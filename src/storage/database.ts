@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
-import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import { drizzle, type RemoteCallback, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlDatabase } from '@/platform/persistence';
 
@@ -14,9 +14,11 @@ export interface Database {
 
 export function createDatabase(connection: SqlDatabase): Database {
   const mutex = new Mutex();
-  const queries = drizzle(async (sql, params) => ({ rows: await connection.executeStatement(sql, params) }), {
-    casing: 'snake_case',
+  const executeQuery: RemoteCallback = async (sql, params) => ({
+    rows: await connection.executeStatement(sql, params),
   });
+  // Drizzle reads `casing` only from its third parameter. The second is the optional batch callback.
+  const queries = drizzle(executeQuery, undefined, { casing: 'snake_case' });
   return {
     runQuery: (work) => mutex.runExclusive(async () => work(queries)),
     runTransaction: (work) => mutex.runExclusive(() => queries.transaction(work)),
