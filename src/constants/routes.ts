@@ -13,7 +13,8 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   ScheduleEditor: { scheduleId?: string };
   Profiles: undefined;
-  ProfileEditor: { profileId?: string };
+  /** "Test profile" plays on `testTargetIds`, or on the follow targets without them. */
+  ProfileEditor: { profileId?: string; testTargetIds?: string[] };
   BridgePairing: { bridgeId?: string };
   LifxToken: { accountId?: string };
   Ifttt: undefined;

@@ -102,3 +102,6 @@ export const sizes = { touchTarget: 48, button: 52, icon: 24, smallIcon: 18 } as
 export const opacities = { pressed: 0.75, disabled: 0.45 } as const;
 
 export const durationsMs = { control: 160, reveal: 220, sky: 900 } as const;
+
+/** `colors.surface` at two opacities. It dims the part of the profile curve in which the light holds. */
+export const holdingShadeColors = ['rgba(28, 28, 30, 0.58)', 'rgba(28, 28, 30, 0.93)'] as const;

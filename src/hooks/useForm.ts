@@ -16,9 +16,9 @@ export interface Form<Values> {
 
 export function useForm<Values extends object>(
   schema: z.ZodType<Values, Values>,
-  getInitialValues: () => Values,
+  initialValues: Values | (() => Values),
 ): Form<Values> {
-  const [baseline, setBaseline] = useState(getInitialValues);
+  const [baseline, setBaseline] = useState(initialValues);
   const [values, setValues] = useState(baseline);
   const [wasValidated, setWasValidated] = useState(false);
   const issues = (wasValidated && schema.safeParse(values).error?.issues) || [];
