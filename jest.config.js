@@ -15,6 +15,11 @@ module.exports = {
       displayName: 'android',
       preset: 'jest-expo/android',
       testMatch: ['<rootDir>/{src,dev,tests}/**/*.test.tsx'],
+      // The preset's list, plus the libraries whose React Native builds are ES modules.
+      transformIgnorePatterns: [
+        '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|immer)',
+        '/node_modules/@react-native/babel-preset/',
+      ],
       setupFilesAfterEnv: ['<rootDir>/tests/support/setUpAndroid.ts'],
       // Toasts and animations use JavaScript timers, which must not fire between a test's steps.
       fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
