@@ -3,7 +3,7 @@ import { createElement, type ReactElement } from 'react';
 
 import { createEngineLoader } from '@/engine/createEngine';
 import { androidDependencies } from '@/native-modules/androidDependencies';
-import { registerBackgroundTasks } from '@/native-modules/backgroundTasks';
+import { registerHeadlessTasks } from '@/native-modules/headlessTasks';
 
 const loadEngine = createEngineLoader(androidDependencies);
 
@@ -13,5 +13,5 @@ function Root(): ReactElement {
   return createElement(AndroidApp, { dependencies: androidDependencies, loadEngine });
 }
 
-registerBackgroundTasks(loadEngine);
+registerHeadlessTasks(loadEngine);
 registerRootComponent(Root);

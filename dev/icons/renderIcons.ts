@@ -1,6 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { chromium } from 'playwright-core';
+
+import { launchChromium } from '@dev/browser/launchChromium';
 
 /** Every SVG source has the 108-unit canvas of an adaptive icon, of which a launcher shows the central 72. */
 const CANVAS_SIZE = 108;
@@ -45,16 +45,7 @@ function createIconHtml({ layers, cropSize = CANVAS_SIZE, isRound = false }: Ico
 }
 
 async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-    args: [
-      '--disable-background-networking',
-      '--disable-component-update',
-      '--disable-sync',
-      '--disable-quic',
-      '--no-first-run',
-    ],
-  });
+  const browser = await launchChromium();
   try {
     for (const output of OUTPUTS) {
       const page = await browser.newPage({ viewport: { width: output.sizePx, height: output.sizePx } });

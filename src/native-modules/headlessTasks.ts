@@ -52,7 +52,7 @@ function handleServiceAction(loadEngine: LoadEngine, action: ServiceAction): Pro
 }
 
 /** Registers everything that Android can start without an activity. */
-export function registerBackgroundTasks(loadEngine: LoadEngine): void {
+export function registerHeadlessTasks(loadEngine: LoadEngine): void {
   AppRegistry.registerHeadlessTask(
     BROADCAST_TASK_NAME,
     () => (intent: IncomingIntent) => handleBroadcast(loadEngine, intent),
