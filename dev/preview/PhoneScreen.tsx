@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { App } from '@/App';
@@ -6,10 +6,11 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { colors, opacities, radii, spacing } from '@/constants/theme';
-import type { FakePhone } from '@dev/fake-phone/fakePhone';
+import type { FakePhone, RunningApp } from '@dev/fake-phone/fakePhone';
 
 import { formatPhoneTime } from './phoneTime';
 import { usePreviewStore } from './previewStore';
+import { createScreenTimer } from './screenTimer';
 
 export const SAFE_AREA_INSETS = { top: 28, right: 0, bottom: 16, left: 0 };
 
@@ -22,7 +23,7 @@ export function PhoneScreen({ phone }: PhoneProps): ReactNode {
   const isAppVisible = usePreviewStore(() => app?.activity.isVisible);
   return (
     <View style={StyleSheet.absoluteFill}>
-      {app && <App key={app.processId} dependencies={app.dependencies} loadEngine={app.loadEngine} />}
+      {app && <PreviewApp key={app.processId} {...app} />}
       {!isAppVisible && (
         <View style={[StyleSheet.absoluteFill, styles.launcher]}>
           <AppText color="textSecondary" align="center">
@@ -35,6 +36,14 @@ export function PhoneScreen({ phone }: PhoneProps): ReactNode {
       <View style={styles.gestureHandle} />
     </View>
   );
+}
+
+function PreviewApp({ dependencies, loadEngine }: RunningApp): ReactNode {
+  const screenDependencies = useMemo(
+    () => ({ ...dependencies, timer: createScreenTimer(dependencies.timer) }),
+    [dependencies],
+  );
+  return <App dependencies={screenDependencies} loadEngine={loadEngine} />;
 }
 
 function StatusBar({ phone }: PhoneProps): ReactNode {

@@ -8,8 +8,8 @@ import { createBrowserEnvironment } from './createBrowserEnvironment';
 import { reportError, usePreviewStore } from './previewStore';
 
 const TICK_INTERVAL_MS = 100;
-/** Limits the jump after the browser has suspended the tab. */
-const MAX_TICK_MS = 1000;
+/** Keeps each advance short on a slow machine, so that a change of speed applies promptly. */
+const MAX_TICK_MS = 250;
 
 const replacementMutex = new Mutex();
 
@@ -47,6 +47,7 @@ export const previewController = {
 
 export async function startPreview(): Promise<void> {
   await previewController.resetEnvironment();
+  setInterval(publishTick, TICK_INTERVAL_MS);
   runClock().catch(reportError);
 }
 
@@ -74,7 +75,6 @@ async function runClock(): Promise<never> {
     const durationMs = Math.min(tickAt - previousTickAt, MAX_TICK_MS) * clockSpeed;
     previousTickAt = tickAt;
     if (durationMs > 0) await environment?.advanceClockBy(durationMs);
-    publishTick();
   }
 }
 
