@@ -55,39 +55,50 @@ const lightSchema = z.object({
   maxKelvin: z.int().positive(),
 });
 
-const scenarioSchema = z
-  .object({
-    description: z.string(),
-    timeZone: timeZoneSchema,
-    startAt: instantSchema,
-    endAt: instantSchema,
-    lights: z.array(lightSchema),
-    groups: z.array(z.object({ id: idSchema, lightIds: z.array(idSchema) })),
-    profiles: z.array(profileSchema).min(1),
-    follow: alarmFollowSchema.omit({ ignoredPackages: true }),
-    schedules: z.array(scheduleSchema),
-    // The fake IFTTT accepts only the test key, which the set-up supplies.
-    ifttt: iftttInputSchema.omit({ key: true }).nullable(),
-    iftttOnlyMode: z.boolean(),
-    events: z.array(eventSchema),
-  })
-  .superRefine(({ startAt, endAt, events }, context) => {
-    if (endAt < startAt)
-      context.addIssue({ code: 'custom', path: ['endAt'], message: 'Must not precede startAt' });
-    for (const [index, { timestamp }] of events.entries()) {
-      if (timestamp < (events[index - 1]?.timestamp ?? startAt) || timestamp > endAt) {
-        const message = 'Events must be in order, from startAt to endAt';
-        context.addIssue({ code: 'custom', path: ['events', index, 'timestamp'], message });
-      }
-    }
-  });
+const scenarioSchema = z.object({
+  description: z.string(),
+  timeZone: timeZoneSchema,
+  startAt: instantSchema,
+  endAt: instantSchema,
+  lights: z.array(lightSchema),
+  groups: z.array(z.object({ id: idSchema, lightIds: z.array(idSchema) })),
+  profiles: z.array(profileSchema).min(1),
+  follow: alarmFollowSchema.omit({ ignoredPackages: true }),
+  schedules: z.array(scheduleSchema),
+  // The fake IFTTT accepts only the test key, which the set-up supplies.
+  ifttt: iftttInputSchema.omit({ key: true }).nullable(),
+  iftttOnlyMode: z.boolean(),
+  events: z.array(eventSchema),
+});
 
 export type Scenario = z.infer<typeof scenarioSchema>;
 export type ScenarioEvent = z.infer<typeof eventSchema>;
 
 /** Converts instants to epoch milliseconds. The error of an invalid `input` lists every invalid field. */
 export function parseScenario(input: unknown): Scenario {
-  const { data, error } = scenarioSchema.safeParse(input);
+  const { data, error } = scenarioSchema.superRefine(checkTimeOrder).superRefine(checkIds).safeParse(input);
   if (error) throw new Error(`Invalid scenario\n${z.prettifyError(error)}`);
   return data;
+}
+
+function checkTimeOrder({ startAt, endAt, events }: Scenario, context: z.RefinementCtx): void {
+  if (endAt < startAt) context.addIssue('endAt must not precede startAt');
+  for (const [index, { timestamp }] of events.entries()) {
+    if (timestamp < (events[index - 1]?.timestamp ?? startAt) || timestamp > endAt) {
+      const message = 'Events must be in order, from startAt to endAt';
+      context.addIssue({ code: 'custom', path: ['events', index, 'timestamp'], message });
+    }
+  }
+}
+
+/** `FakeHome` reports an unknown light or group id during the replay. */
+function checkIds({ lights, groups, profiles, follow, schedules }: Scenario, context: z.RefinementCtx): void {
+  const targetIds = [...lights, ...groups].map(({ id }) => id);
+  const duplicateId = targetIds.find((id, index) => targetIds.indexOf(id) !== index);
+  if (duplicateId) context.addIssue(`Duplicate light or group: id=${duplicateId}`);
+  for (const { profileId } of [follow, ...schedules]) {
+    if (!profiles.some(({ id }) => id === profileId)) {
+      context.addIssue(`Unknown profile: profileId=${profileId}`);
+    }
+  }
 }
