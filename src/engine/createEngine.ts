@@ -4,6 +4,7 @@ import { upsertById } from '@/domain/collections';
 import { planRuns } from '@/domain/planning';
 import { createSavedSchedule } from '@/domain/schedule';
 import type { EngineDependencies } from '@/platform/dependencies';
+import { createConnectionClients } from '@/services/connectionClients';
 import { openStorage } from '@/storage/storage';
 
 import { BackgroundTasks } from './backgroundTasks';
@@ -26,7 +27,10 @@ import { StateStore } from './stateStore';
 import { armWatchdog } from './wakeUpScheduler';
 
 /** Opens the database, resumes the stored runs and completes the first `reconcileRuns`. */
-export async function createEngine(dependencies: EngineDependencies): Promise<Engine> {
+export async function createEngine(
+  dependencies: EngineDependencies,
+  createClients = createConnectionClients,
+): Promise<Engine> {
   const { clock } = dependencies;
   armWatchdog(dependencies);
   const storage = await openStorage(await dependencies.openDatabase(), dependencies.keyValueStore);
@@ -43,7 +47,7 @@ export async function createEngine(dependencies: EngineDependencies): Promise<En
     logger,
     secrets,
     tasks: new BackgroundTasks(logger, reconcileRuns),
-    connectionPool: new ConnectionPool(dependencies, store, secrets),
+    connectionPool: new ConnectionPool(dependencies, store, secrets, createClients),
     unverifiedBridgeIds: new Set(),
     reconcileRuns,
   };

@@ -58,7 +58,7 @@ export class WakeUpScheduler {
     this.setAlarm('poll', pollAt < deadlineAt && !needsWakeLock ? pollAt : Infinity);
     if (needsWakeLock || store.hasUnsavedChanges()) armWatchdog(dependencies);
     else dependencies.exactAlarms.cancelExactAlarm('watchdog');
-    this.setTimer(needsWakeLock ? Math.min(attemptAt, deadlineAt, pollAt) : Infinity);
+    this.setTimer(Math.min(attemptAt, deadlineAt, pollAt));
 
     if (needsWakeLock) dependencies.wakeLock.acquireLock(WAKE_LOCK_TIMEOUT_MS);
     else dependencies.wakeLock.releaseLock();

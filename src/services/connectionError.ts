@@ -16,3 +16,7 @@ export class ConnectionError extends Error {
     this.name = 'ConnectionError';
   }
 }
+
+export function hasErrorKind(error: unknown, kind: ConnectionErrorKind): boolean {
+  return error instanceof ConnectionError && error.kind === kind;
+}

@@ -2,11 +2,11 @@ import { removeById, upsertById } from '@/domain/collections';
 import type { BridgeEndpoint, Connection, LifxAccount } from '@/domain/connection';
 import type { RemoteTarget } from '@/domain/light';
 import { nameSchema } from '@/domain/name';
+import { hasErrorKind } from '@/services/connectionError';
 import { probeBridge, requestUsername } from '@/services/hue/bridgePairing';
 import { LifxDriver } from '@/services/lifx/lifxDriver';
 import { normalizeLifxToken } from '@/services/lifx/lifxToken';
 
-import { hasErrorKind } from '../connections/connectionPool';
 import { refreshConnections, storeRemoteTargets } from '../connections/refreshConnections';
 import type { ConnectionCommands, LifxAccountInput, LifxAccountResult, PairingResult } from '../engine';
 import type { EngineContext } from '../engineContext';

@@ -1,7 +1,7 @@
 import { iftttInputSchema } from '@/domain/ifttt';
+import { hasErrorKind } from '@/services/connectionError';
 import { sendIftttEvent } from '@/services/ifttt/iftttClient';
 
-import { hasErrorKind } from '../connections/connectionPool';
 import type { IftttCommands } from '../engine';
 import type { EngineContext } from '../engineContext';
 import { IFTTT_SECRET_KEY } from '../secrets';

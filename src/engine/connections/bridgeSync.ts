@@ -7,11 +7,11 @@ import { DAY_MS } from '@/domain/localTime';
 import { getScheduleName } from '@/domain/schedule';
 import type { Clock } from '@/platform/time';
 import type { ExportResult } from '@/services/bridgeExporter';
+import { hasErrorKind } from '@/services/connectionError';
 
 import { createExportAlert } from '../alerts';
 import type { EngineContext } from '../engineContext';
 import type { EngineState } from '../engineState';
-import { hasErrorKind } from './connectionPool';
 import { setConnectionStatus } from './connectionStatus';
 
 const WEEKS_PER_YEAR = 53;

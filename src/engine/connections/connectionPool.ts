@@ -5,26 +5,14 @@ import type { Bridge, Connection } from '@/domain/connection';
 import { SECOND_MS } from '@/domain/localTime';
 import type { EngineDependencies } from '@/platform/dependencies';
 import type { BridgeExporter } from '@/services/bridgeExporter';
-import { ConnectionError } from '@/services/connectionError';
-import { HueClient } from '@/services/hue/hueClient';
-import { HueDriver } from '@/services/hue/hueDriver';
-import { HueExporter } from '@/services/hue/hueExporter';
-import { LifxDriver } from '@/services/lifx/lifxDriver';
+import type { ConnectionClients, CreateConnectionClients } from '@/services/connectionClients';
+import { ConnectionError, hasErrorKind } from '@/services/connectionError';
 import type { LightDriver } from '@/services/lightDriver';
 
 import { getConnectionSecretKey, type RedactingSecretStore } from '../secrets';
 import type { StateStore } from '../stateStore';
 
 const BRIDGE_LOOKUP_TIMEOUT_MS = 3 * SECOND_MS;
-
-interface ConnectionClients {
-  driver: LightDriver;
-  exporter: BridgeExporter | null;
-}
-
-export function hasErrorKind(error: unknown, kind: ConnectionError['kind']): boolean {
-  return error instanceof ConnectionError && error.kind === kind;
-}
 
 /** Without a certificate check, another device at the bridge's old address answers with a bad response. */
 function mayHaveMoved(bridge: Bridge, error: unknown): boolean {
@@ -42,6 +30,7 @@ export class ConnectionPool {
     private readonly dependencies: EngineDependencies,
     private readonly store: StateStore,
     private readonly secrets: RedactingSecretStore,
+    private readonly createClients: CreateConnectionClients,
   ) {}
 
   /** Runs `work` after the earlier work in the same queue. Exports have their own, so they never delay a step. */
@@ -71,25 +60,28 @@ export class ConnectionPool {
     this.clients.delete(connectionId);
   }
 
-  /** If a bridge does not answer and is found at another address, stores that and repeats `request` once. */
+  /** After a request to a bridge failed with `error`, looks the bridge up. Returns true if its address changed. */
+  async updateBridgeAddress(connection: Connection | undefined, error: unknown): Promise<boolean> {
+    if (connection?.source !== 'hue' || !mayHaveMoved(connection, error)) return false;
+    const found = await this.dependencies.bridgeDiscovery.findBridge(connection.id, BRIDGE_LOOKUP_TIMEOUT_MS);
+    if (!found || found.ip === connection.ip) return false;
+
+    await this.store.commitProgress((draft) => {
+      const bridge = findById(draft.connections, connection.id);
+      if (bridge?.source === 'hue') bridge.ip = found.ip;
+    });
+    this.resetClients(connection.id);
+    return true;
+  }
+
+  /** Repeats `request` once if it failed because the bridge has a new address. */
   async runWithLookup<Result>(connectionId: string, request: () => Promise<Result>): Promise<Result> {
     const connection = findById(this.store.state.connections, connectionId);
     try {
       return await request();
     } catch (error) {
-      if (connection?.source !== 'hue' || !mayHaveMoved(connection, error)) throw error;
-      const found = await this.dependencies.bridgeDiscovery.findBridge(
-        connectionId,
-        BRIDGE_LOOKUP_TIMEOUT_MS,
-      );
-      if (!found || found.ip === connection.ip) throw error;
-
-      await this.store.commitProgress((draft) => {
-        const bridge = findById(draft.connections, connectionId);
-        if (bridge?.source === 'hue') bridge.ip = found.ip;
-      });
-      this.resetClients(connectionId);
-      return request();
+      if (await this.updateBridgeAddress(connection, error)) return request();
+      throw error;
     }
   }
 
@@ -102,18 +94,9 @@ export class ConnectionPool {
     // A backup that is restored on another phone has no secrets.
     if (!connection || !secret)
       throw new ConnectionError('unauthorized', 'The connection has no stored secret');
-    const clients = this.clients.get(connectionId) ?? this.createClients(connection, secret);
+    const options = { connection, secret, installationId: this.store.state.installationId };
+    const clients = this.clients.get(connectionId) ?? this.createClients(this.dependencies, options);
     this.clients.set(connectionId, clients);
     return clients;
-  }
-
-  private createClients(connection: Connection, secret: string): ConnectionClients {
-    if (connection.source === 'lifx')
-      return { driver: new LifxDriver(this.dependencies, secret), exporter: null };
-    const client = new HueClient(this.dependencies, connection, secret);
-    return {
-      driver: new HueDriver(client, this.dependencies),
-      exporter: new HueExporter(client, this.store.state.installationId),
-    };
   }
 }

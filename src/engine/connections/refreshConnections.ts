@@ -3,10 +3,10 @@ import { current } from 'immer';
 import { findById } from '@/domain/collections';
 import type { RemoteTarget } from '@/domain/light';
 import { mergeTargets } from '@/domain/targetMerging';
+import { hasErrorKind } from '@/services/connectionError';
 
 import type { EngineContext } from '../engineContext';
 import type { EngineState } from '../engineState';
-import { hasErrorKind } from './connectionPool';
 import { setConnectionStatus } from './connectionStatus';
 
 export function storeRemoteTargets(

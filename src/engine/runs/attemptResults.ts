@@ -132,3 +132,7 @@ export function recordFailure(scope: AttemptScope, message: string, retryAt: num
     nextAttemptAt <= getWakeEnd(run.timeline) && !run.lightsReleased ? nextAttemptAt : null;
   if (connection.stage === 'final') closeConnection(connection);
 }
+
+export function retryImmediately({ connection, now }: AttemptScope): void {
+  if (connection.nextAttemptAt !== null) connection.nextAttemptAt = now;
+}

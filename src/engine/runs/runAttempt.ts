@@ -3,10 +3,9 @@ import { findById } from '@/domain/collections';
 import type { LightCommand } from '@/domain/light';
 import type { OpenRun, RunConnection } from '@/domain/openRun';
 import { listDueLights, listFirstCommands, listStepCommands, needsReading } from '@/domain/steps';
-import { ConnectionError } from '@/services/connectionError';
+import { ConnectionError, hasErrorKind } from '@/services/connectionError';
 import type { LightDriver } from '@/services/lightDriver';
 
-import { hasErrorKind } from '../connections/connectionPool';
 import type { EngineContext } from '../engineContext';
 import {
   recordAcceptedCommands,
@@ -15,6 +14,7 @@ import {
   recordManualChanges,
   recordSuccess,
   recordUnauthorized,
+  retryImmediately,
   type AttemptScope,
   type Readings,
 } from './attemptResults';
@@ -45,13 +45,17 @@ export class RunAttempt {
 
   /** Sends the read and commands that are due, and schedules the next attempt. */
   async sendDueCommands(): Promise<void> {
+    const { connectionPool, store } = this.context;
+    const usedConnection = findById(store.state.connections, this.connectionId);
     try {
-      await this.context.connectionPool.runWithLookup(this.connectionId, () =>
-        this.stage === 'final' ? this.sendFinalCommands() : this.sendStep(),
-      );
+      await (this.stage === 'final' ? this.sendFinalCommands() : this.sendStep());
       if (this.getCurrentRun()) await this.commitResult((scope) => recordSuccess(scope, this.sentRequest));
     } catch (error) {
       await this.commitError(error);
+      // The lookup takes seconds, and a failure notification must not wait for it.
+      await this.context.reconcileRuns();
+      if (await connectionPool.updateBridgeAddress(usedConnection, error))
+        await this.commitResult(retryImmediately);
     }
   }
 
@@ -65,7 +69,7 @@ export class RunAttempt {
     const dueLights = run ? listDueLights(run, this.connectionId, this.startedAt) : [];
     if (dueLights.some(needsReading)) {
       const readings = await (await this.getDriver()).readLights();
-      await this.commitResult((scope) => recordInitialReadings(scope, readings));
+      if (this.getCurrentRun()) await this.commitResult((scope) => recordInitialReadings(scope, readings));
     }
     await this.sendCommands(listFirstCommands);
     await this.sendCommands(listStepCommands);
