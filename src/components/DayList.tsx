@@ -53,7 +53,7 @@ export function DayList<Item extends { id: string | number }>({
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item }) => renderItem(item)}
       renderSectionHeader={({ section }) => (
-        <SectionLabel>{capitalizeText(formatDay(section.timestamp, now))}</SectionLabel>
+        <SectionLabel>{capitalizeText(formatDay(section.timestamp, now, 'long'))}</SectionLabel>
       )}
       ListEmptyComponent={emptyState}
       ListHeaderComponent={header}

@@ -12,9 +12,7 @@ type TargetAppearance = Pick<RowProps, 'subtitle' | 'subtitleColor' | 'icon' | '
 
 function getGroupAppearance({ kind, memberRemoteIds }: LightTarget): TargetAppearance {
   const kindName = kind === 'room' ? 'Room' : 'Group';
-  return memberRemoteIds.length === 0
-    ? { subtitle: joinDetails(kindName, 'no lights'), iconColor: 'disabled' }
-    : { subtitle: joinDetails(kindName, formatCount(memberRemoteIds.length, 'light')) };
+  return { subtitle: joinDetails(kindName, formatCount(memberRemoteIds.length, 'light')) };
 }
 
 function getLightAppearance({ lightType, minKelvin, maxKelvin }: LightTarget): TargetAppearance {
@@ -46,8 +44,8 @@ function getAppearance(target: LightTarget): TargetAppearance {
   return getLightAppearance(target);
 }
 
-function canShowSunrise({ missing, kind, lightType, memberRemoteIds }: LightTarget): boolean {
-  return !missing && (kind === 'light' ? lightType !== 'onOff' : memberRemoteIds.length > 0);
+function canShowSunrise({ missing, lightType }: LightTarget): boolean {
+  return !missing && lightType !== 'onOff';
 }
 
 interface TargetRowProps {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { InlineNote } from '@/components/InlineNote';
+import { HelpNote } from '@/components/HelpNote';
 import { Row } from '@/components/Row';
 import { SectionLabel } from '@/components/SectionLabel';
 import { StackScreen } from '@/components/StackScreen';
@@ -15,11 +15,11 @@ export function AlarmSourceScreen(): ReactNode {
   return (
     <StackScreen title="Alarm source">
       <NextAlarmRow />
-      <InlineNote>
+      <HelpNote>
         {
           "Some wake-up apps don't tell Android about their alarms, so Foredawn can't follow them. Use your clock app or a custom schedule instead."
         }
-      </InlineNote>
+      </HelpNote>
 
       <SectionLabel>Follow alarms from</SectionLabel>
       {packageNames.map((packageName) => (
@@ -36,10 +36,10 @@ export function AlarmSourceScreen(): ReactNode {
 
       <SectionLabel>Time correction</SectionLabel>
       <CorrectionCard />
-      <InlineNote>
+      <HelpNote>
         Some Xiaomi and Samsung clocks report an alarm earlier than it rings. If the time at the top is too
         early, add the difference.
-      </InlineNote>
+      </HelpNote>
     </StackScreen>
   );
 }

@@ -39,7 +39,7 @@ export function NextAlarmRow(): ReactNode {
       return (
         <Row
           icon="alarm-outline"
-          title={`${capitalizeText(formatDay(alarm.alarmAt, now))} at ${formatTime(alarm.alarmAt)}`}
+          title={`${capitalizeText(formatDay(alarm.alarmAt, now, 'long'))} at ${formatTime(alarm.alarmAt)}`}
           subtitle={`Next alarm, set by ${getAppName(alarm.sourcePackage)}`}
         />
       );

@@ -71,5 +71,5 @@ export function BridgeIllustration({ mode, remainingSec }: BridgeIllustrationPro
 
 const styles = StyleSheet.create({
   // The drawing takes the height that the texts leave, so that a small screen shows the whole step.
-  frame: { flexGrow: 1, minHeight: 120, maxHeight: 280, marginBottom: spacing.xl },
+  frame: { flexGrow: 1, minHeight: 120, maxHeight: 280, marginBottom: spacing.lg },
 });

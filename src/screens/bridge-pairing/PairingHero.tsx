@@ -17,10 +17,10 @@ export function PairingHero({ title, message, children, ...illustrationProps }: 
   return (
     <View style={styles.hero}>
       <BridgeIllustration {...illustrationProps} />
-      <AppText role="heading" aria-live="polite" variant="title" align="center">
+      <AppText role="heading" aria-live="polite" variant="title" align="center" style={styles.title}>
         {title}
       </AppText>
-      <AppText color="textBody" align="center">
+      <AppText color="textBody" align="center" style={styles.message}>
         {message}
       </AppText>
       {children}
@@ -29,5 +29,7 @@ export function PairingHero({ title, message, children, ...illustrationProps }: 
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingBottom: spacing.lg },
+  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  title: { alignSelf: 'center', maxWidth: 300 },
+  message: { alignSelf: 'center', maxWidth: 320 },
 });

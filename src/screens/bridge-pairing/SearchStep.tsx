@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { InlineNote } from '@/components/InlineNote';
 import { Row } from '@/components/Row';
@@ -26,7 +27,7 @@ const HEROES = {
   searching: {
     mode: 'searching',
     title: 'Looking for your bridge',
-    message: 'Keep your phone on the same Wi-Fi as the bridge.',
+    message: 'Keep your phone on the same Wi-Fi.',
   },
   found: { mode: 'found', title: 'Choose your bridge', message: "You'll press its link button next." },
   absent: {
@@ -58,8 +59,16 @@ function BridgeRow({ bridge, isProbing, onPress }: BridgeRowProps): ReactNode {
       icon="hardware-chip-outline"
       title={bridge.name}
       subtitle={joinDetails(bridge.ip, isStored && 'already added')}
-      trailing={isProbing && <Spinner />}
-      chevron={!isProbing}
+      trailing={
+        isProbing ? (
+          <Spinner />
+        ) : (
+          <AppText variant="row" color="accent">
+            Connect
+          </AppText>
+        )
+      }
+      chevron={false}
       onPress={onPress}
     />
   );
@@ -91,7 +100,9 @@ export function SearchStep({ title, state, discovery, onConnect, onReset }: Sear
   );
   return (
     <StackScreen title={title} footer={footer}>
-      <PairingHero {...(isSearching ? HEROES.searching : resultHero)} />
+      <PairingHero {...(isSearching ? HEROES.searching : resultHero)}>
+        {isSearching && <Spinner />}
+      </PairingHero>
       {bridges.map((bridge) => (
         <BridgeRow
           key={bridge.id}

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { DiscardDialog } from '@/components/ConfirmDialog';
-import { InlineNote } from '@/components/InlineNote';
+import { HelpNote } from '@/components/HelpNote';
 import { Row } from '@/components/Row';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SwitchRow } from '@/components/SelectionRows';
@@ -22,7 +22,7 @@ const reportSchema = z.object({
 
 export function BugReportScreen(): ReactNode {
   const { deviceInfo } = useDependencies();
-  const form = useForm(reportSchema, { description: '', includeLog: true });
+  const form = useForm(reportSchema, () => ({ description: '', includeLog: true }));
   const { description, includeLog } = form.values;
   // Android does not report whether the share sheet was cancelled, so the screen stays open with its text.
   const [sharedDescription, setSharedDescription] = useState('');
@@ -64,9 +64,9 @@ export function BugReportScreen(): ReactNode {
           `Foredawn ${deviceInfo.appVersion}`,
         )}
       />
-      <InlineNote icon="lock-closed-outline">
+      <HelpNote icon="lock-closed-outline">
         Tokens and keys are never included. You choose who receives the report.
-      </InlineNote>
+      </HelpNote>
       <DiscardDialog {...discardDialogProps} />
     </StackScreen>
   );

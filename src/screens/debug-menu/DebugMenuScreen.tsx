@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { InlineNote } from '@/components/InlineNote';
+import { HelpNote } from '@/components/HelpNote';
 import { Row } from '@/components/Row';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SettingSwitchRow } from '@/components/SettingSwitchRow';
@@ -14,10 +14,10 @@ export function DebugMenuScreen({ navigation }: StackScreenProps<'DebugMenu'>): 
   return (
     <StackScreen title="Debug menu">
       <SettingSwitchRow settingKey="iftttOnlyMode" icon="flash-outline" title="IFTTT / Tasker only mode" />
-      <InlineNote>
+      <HelpNote>
         Use Foredawn without Hue or LIFX. Each sunrise sends only its IFTTT events and broadcasts, and your
         lights stay as they are.
-      </InlineNote>
+      </HelpNote>
 
       <SectionLabel>Diagnostics</SectionLabel>
       <Row

@@ -1,9 +1,11 @@
 import { Fragment, type ReactNode } from 'react';
 
 import { Card, Divider } from '@/components/Card';
-import { Row } from '@/components/Row';
+import { ProfileSwatch } from '@/components/ProfileSwatch';
+import { Row, type RowProps } from '@/components/Row';
 import type { RunLog, RunTrigger } from '@/domain/runLog';
-import { capitalizeText, formatDuration, joinDetails } from '@/hooks/textFormat';
+import { capitalizeText, joinDetails } from '@/hooks/textFormat';
+import { formatDuration } from '@/hooks/timeFormat';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 
@@ -18,16 +20,16 @@ export function RunFacts({ run }: { run: RunLog }): ReactNode {
   const { formatDay, formatTime } = useTimeFormat();
   const now = useCurrentTime();
   const { sunriseStart, sunriseEnd } = run.timeline;
-  const facts = [
+  const facts: RowProps[] = [
     {
       title: 'Planned sunrise',
       subtitle: joinDetails(
-        `${capitalizeText(formatDay(sunriseStart, now))} at ${formatTime(sunriseStart)}`,
+        `${capitalizeText(formatDay(sunriseStart, now, 'long'))} at ${formatTime(sunriseStart)}`,
         formatDuration(sunriseEnd - sunriseStart),
       ),
     },
     { title: 'Trigger', subtitle: TRIGGER_DESCRIPTIONS[run.trigger] },
-    { title: 'Profile', subtitle: run.profile.name },
+    { title: 'Profile', subtitle: run.profile.name, trailing: <ProfileSwatch profile={run.profile} /> },
     { title: 'Lights', subtitle: run.targetNames.join(', ') || 'None' },
   ];
   if (run.error !== null) facts.push({ title: 'Technical cause', subtitle: run.error });

@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/Icon';
 import type { ColorName } from '@/constants/theme';
 import type { CancelReason, FailureReason, RunEvent, RunLog } from '@/domain/runLog';
+import { getWakeEnd } from '@/domain/timeline';
 import { capitalizeText, formatClashCause, formatNames } from '@/hooks/textFormat';
 
 export interface RunFix {
@@ -32,16 +33,27 @@ function formatEventSubjects({ events }: RunLog, type: RunEvent['type']): string
   return formatNames([...new Set(names)]);
 }
 
+function describeOutageEffect({ events, timeline }: RunLog): string {
+  const sunriseEvents = events
+    .filter((event) => 'connectionId' in event)
+    .filter(({ timestamp }) => timestamp <= getWakeEnd(timeline));
+  const failures = sunriseEvents.filter(({ type }) => type === 'retrying');
+  if (failures.length === 0) return 'The sunrise had already played, but the lights may have stayed on.';
+
+  const hasRecovered = failures.every(
+    ({ connectionId }) =>
+      sunriseEvents.findLast((event) => event.connectionId === connectionId)?.type === 'recovered',
+  );
+  return hasRecovered
+    ? 'The lights rejoined the sunrise when the connection came back.'
+    : "From then on, those lights didn't follow the sunrise.";
+}
+
 function explainUnreachable(run: RunLog): Explanation {
   const names = formatEventSubjects(run, 'unreachable');
-  const lastEvent = run.events.findLast(({ type }) => type === 'unreachable' || type === 'recovered');
-  const effect =
-    lastEvent?.type === 'recovered'
-      ? 'The lights rejoined the sunrise when the connection came back.'
-      : "From then on, Foredawn couldn't change those lights.";
   return {
     summary: `${names} didn't answer`,
-    cause: `Foredawn tried four times to reach ${names}. ${effect}`,
+    cause: `Foredawn tried several times to reach ${names}. ${describeOutageEffect(run)}`,
     fix: {
       title: 'Check your lights',
       advice: 'Keep them powered, and your phone on Wi-Fi overnight',
@@ -108,7 +120,7 @@ const EXPLAINERS: Record<CancelReason | FailureReason, (run: RunLog) => Explanat
       cause: `${capitalizeText(formatClashCause({ winner: clashWinner, winnerHasStarted: true, lightName: '' }))}, and was using one of the same lights.`,
       fix: {
         title: 'Keep them apart',
-        advice: 'Give one another time, or other lights',
+        advice: 'Move one, or give it other lights',
         destination: 'Schedules',
       },
     };
@@ -131,7 +143,7 @@ function describeCompletion(run: RunLog): RunOutcome {
   if (unresponsiveNames === '') {
     const cause =
       run.targetNames.length > 0
-        ? 'The sunrise played to its end.'
+        ? 'The sunrise played without a problem.'
         : 'In IFTTT / Tasker only mode, a sunrise controls no lights.';
     return { icon: 'checkmark-circle-outline', color: 'success', summary: 'Completed', cause };
   }

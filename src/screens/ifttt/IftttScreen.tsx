@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { DiscardDialog } from '@/components/ConfirmDialog';
-import { InlineNote } from '@/components/InlineNote';
+import { HelpNote } from '@/components/HelpNote';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SwitchRow } from '@/components/SelectionRows';
 import { StackScreen } from '@/components/StackScreen';
@@ -31,7 +31,7 @@ const inputWithKeySchema = iftttInputSchema.refine(({ key }) => key !== '', {
 export function IftttScreen(): ReactNode {
   const engine = useEngine();
   const { hasKey, ...storedValues } = useEngineStatus((status) => status.ifttt);
-  const form = useForm(hasKey ? iftttInputSchema : inputWithKeySchema, { ...storedValues, key: '' });
+  const form = useForm(hasKey ? iftttInputSchema : inputWithKeySchema, () => ({ ...storedValues, key: '' }));
   const { discardDialogProps, closeScreen } = useDiscardConfirmation(form.hasChanges);
 
   const [saveIfttt, isSaving] = useCommand('save the IFTTT settings', async () => {
@@ -47,6 +47,12 @@ export function IftttScreen(): ReactNode {
     form.updateValues(isFirstKey ? { key, enabled: true } : { key });
   }
 
+  /** Keeps unsaved edits of the event names. */
+  function resetAfterKeyRemoval(): void {
+    form.resetValues({ ...storedValues, key: '', enabled: false });
+    form.updateValues({ ...form.values, enabled: false });
+  }
+
   return (
     <StackScreen
       title="IFTTT"
@@ -60,7 +66,13 @@ export function IftttScreen(): ReactNode {
         value={form.values.enabled}
         onValueChange={(enabled) => form.updateValues({ enabled })}
       />
-      <KeySection hasKey={hasKey} value={form.values.key} error={form.errors.key} onChangeText={changeKey} />
+      <KeySection
+        hasKey={hasKey}
+        value={form.values.key}
+        error={form.errors.key}
+        onChangeText={changeKey}
+        onRemoved={resetAfterKeyRemoval}
+      />
 
       <SectionLabel>Event names</SectionLabel>
       {EVENT_FIELDS.map(({ name, label }) => (
@@ -74,10 +86,8 @@ export function IftttScreen(): ReactNode {
           onChangeText={(text) => form.updateValues({ [name]: text })}
         />
       ))}
+      <HelpNote>In your applet, value1 is the trigger, value2 the state and value3 the wake time.</HelpNote>
       <TestEventButton validateValues={form.validateValues} />
-      <InlineNote>
-        In your applet, value1 is the trigger, value2 the state and value3 the wake time.
-      </InlineNote>
       <DiscardDialog {...discardDialogProps} />
     </StackScreen>
   );

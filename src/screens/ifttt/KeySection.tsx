@@ -23,14 +23,20 @@ interface KeySectionProps {
   value: string;
   error: string | undefined;
   onChangeText: (text: string) => void;
+  onRemoved: () => void;
 }
 
-function StoredKeyCard({ onReplace }: { onReplace: () => void }): ReactNode {
+interface StoredKeyCardProps extends Pick<KeySectionProps, 'onRemoved'> {
+  onReplace: () => void;
+}
+
+function StoredKeyCard({ onReplace, onRemoved }: StoredKeyCardProps): ReactNode {
   const engine = useEngine();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const [removeKey] = useCommand('remove the key', async () => {
     setIsDialogVisible(false);
     await engine.removeIftttKey();
+    onRemoved();
   });
   return (
     <Card padded={false}>
@@ -65,9 +71,10 @@ function StoredKeyCard({ onReplace }: { onReplace: () => void }): ReactNode {
   );
 }
 
-export function KeySection({ hasKey, ...fieldProps }: KeySectionProps): ReactNode {
+export function KeySection({ hasKey, onRemoved, ...fieldProps }: KeySectionProps): ReactNode {
   const [isReplacing, setIsReplacing] = useState(false);
-  if (hasKey && !isReplacing) return <StoredKeyCard onReplace={() => setIsReplacing(true)} />;
+  if (hasKey && !isReplacing)
+    return <StoredKeyCard onReplace={() => setIsReplacing(true)} onRemoved={onRemoved} />;
   return (
     <>
       <TextField

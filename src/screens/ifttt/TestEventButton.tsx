@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { colors } from '@/constants/theme';
 import type { IftttInput } from '@/domain/ifttt';
 import { showToast } from '@/hooks/toasts';
 import { useCommand } from '@/hooks/useCommand';
@@ -25,10 +27,16 @@ export function TestEventButton({ validateValues }: Pick<Form<IftttInput>, 'vali
     <Button
       variant="secondary"
       icon="paper-plane"
-      iconColor="accent"
+      color="accent"
       label="Send test event"
       loading={isSending}
       onPress={sendTestEvent}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A secondary button has the colour of the text fields above it.
+  button: { backgroundColor: colors.accentSurface },
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { InlineNote } from '@/components/InlineNote';
+import { HelpNote } from '@/components/HelpNote';
 import { InstructionsCard } from '@/components/InstructionsCard';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SettingSwitchRow } from '@/components/SettingSwitchRow';
@@ -32,17 +32,17 @@ export function IntentHelpScreen(): ReactNode {
       <SectionLabel>Send them with</SectionLabel>
       <CopyRow title="Package (required)" text={APP_PACKAGE} />
       <CopyRow title="Duration extra (optional)" text={DURATION_EXTRA} />
-      <InlineNote>
+      <HelpNote>
         {`The sunrise uses the profile and lights of “Follow phone alarm”. The extra replaces its duration, from ${min} to ${max} minutes.`}
-      </InlineNote>
+      </HelpNote>
 
       <SectionLabel>Broadcasts you can receive</SectionLabel>
       <CopyRow title="Sunrise started" text={BROADCAST_ACTIONS.started} />
       <CopyRow title="Sunrise ended" text={BROADCAST_ACTIONS.ended} />
-      <InlineNote>
+      <HelpNote>
         Both carry the text extras “trigger” (alarm, schedule, intent or test) and “state” (at the end: done,
         cancelled or failed).
-      </InlineNote>
+      </HelpNote>
     </StackScreen>
   );
 }

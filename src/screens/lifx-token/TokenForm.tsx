@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
 import { DiscardDialog } from '@/components/ConfirmDialog';
-import { InlineNote } from '@/components/InlineNote';
+import { HelpNote } from '@/components/HelpNote';
 import { LinkRow } from '@/components/LinkRow';
 import { NumberedSteps } from '@/components/NumberedSteps';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -39,7 +39,7 @@ interface TokenFormProps {
 
 export function TokenForm({ title, account, onSaved }: TokenFormProps): ReactNode {
   const engine = useEngine();
-  const form = useForm(accountSchema, { token: '', label: account?.label ?? '' });
+  const form = useForm(accountSchema, () => ({ token: '', label: account?.label ?? '' }));
   const [requestError, setRequestError] = useState<string | null>(null);
   const { discardDialogProps } = useDiscardConfirmation(form.hasChanges);
 
@@ -89,9 +89,9 @@ export function TokenForm({ title, account, onSaved }: TokenFormProps): ReactNod
         <Divider />
         <LinkRow title="Open LIFX Cloud" url={TOKEN_PAGE_URL} />
       </Card>
-      <InlineNote icon="lock-closed-outline">
+      <HelpNote icon="lock-closed-outline">
         Your token is encrypted on this phone and sent only to LIFX.
-      </InlineNote>
+      </HelpNote>
       <DiscardDialog {...discardDialogProps} />
     </StackScreen>
   );

@@ -1,11 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Row';
-import { sizes, spacing } from '@/constants/theme';
+import { MenuButton } from '@/components/MenuButton';
 import { type Connection, getConnectionName } from '@/domain/connection';
 import { joinDetails } from '@/hooks/textFormat';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -35,59 +30,27 @@ function useConnectionDetails(connection: Connection): string {
 export function ConnectionMenu({ connection, onRefresh }: ConnectionMenuProps): ReactNode {
   const openReconnectScreen = useReconnect();
   const details = useConnectionDetails(connection);
-  const [openDialog, setOpenDialog] = useState<'menu' | 'removal' | null>(null);
-  const name = getConnectionName(connection);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { reconnectLabel, removeLabel } = SOURCE_TEXTS[connection.source];
-
-  function closeDialog(): void {
-    setOpenDialog(null);
-  }
-
-  function handleRefresh(): void {
-    closeDialog();
-    onRefresh();
-  }
-
-  function handleReconnect(): void {
-    closeDialog();
-    openReconnectScreen(connection);
-  }
-
   return (
     <>
-      <IconButton
-        icon="ellipsis-vertical"
-        iconSize={sizes.smallIcon}
-        color="textSecondary"
-        accessibilityLabel={`Options for ${name}`}
-        onPress={() => setOpenDialog('menu')}
-      />
-      <Dialog
-        visible={openDialog === 'menu'}
-        title={name}
+      <MenuButton
+        title={getConnectionName(connection)}
         message={details}
-        onDismiss={closeDialog}
-        actions={<Button variant="text" color="textBody" label="Close" onPress={closeDialog} />}
-      >
-        <View style={styles.items}>
-          <Row grouped chevron={false} icon="refresh" title="Refresh lights" onPress={handleRefresh} />
-          <Row grouped chevron={false} icon="key-outline" title={reconnectLabel} onPress={handleReconnect} />
-          <Row
-            grouped
-            chevron={false}
-            icon="trash-outline"
-            iconColor="danger"
-            title={removeLabel}
-            titleColor="danger"
-            onPress={() => setOpenDialog('removal')}
-          />
-        </View>
-      </Dialog>
-      {openDialog === 'removal' && <RemovalDialog connection={connection} onCancel={closeDialog} />}
+        items={[
+          { icon: 'refresh', title: 'Refresh lights', onPress: onRefresh },
+          { icon: 'key-outline', title: reconnectLabel, onPress: () => openReconnectScreen(connection) },
+          {
+            icon: 'trash-outline',
+            title: removeLabel,
+            destructive: true,
+            onPress: () => setIsConfirmingRemoval(true),
+          },
+        ]}
+      />
+      {isConfirmingRemoval && (
+        <RemovalDialog connection={connection} onCancel={() => setIsConfirmingRemoval(false)} />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  items: { marginHorizontal: -spacing.lg },
-});

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { AddConnectionButtons } from '@/components/AddConnectionButtons';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { TabScreen } from '@/components/TabScreen';
-import { spacing } from '@/constants/theme';
 import { expandTargets } from '@/domain/targetExpansion';
 import type { EngineStatus } from '@/engine/engine';
 import { formatCount } from '@/hooks/textFormat';
@@ -22,34 +21,9 @@ function countSelectedLights({ targets }: EngineStatus): number {
 function SelectionCount(): ReactNode {
   const lightCount = useEngineStatus(countSelectedLights);
   return (
-    <AppText
-      variant="caption"
-      color={lightCount === 0 ? 'accent' : 'textSecondary'}
-      align="right"
-      aria-live="polite"
-    >
-      {lightCount === 0 ? 'Choose your lights' : `${formatCount(lightCount, 'light')} selected`}
+    <AppText variant="caption" color="textSecondary" align="right" aria-live="polite">
+      {lightCount === 0 ? 'None selected' : `${formatCount(lightCount, 'light')} selected`}
     </AppText>
-  );
-}
-
-function AddButtons(): ReactNode {
-  const navigation = useAppNavigation();
-  const buttonProps = {
-    variant: 'secondary',
-    icon: 'add',
-    iconColor: 'accent',
-    style: styles.button,
-  } as const;
-  return (
-    <View style={styles.buttons}>
-      <Button
-        {...buttonProps}
-        label="Add Hue bridge"
-        onPress={() => navigation.navigate('BridgePairing', {})}
-      />
-      <Button {...buttonProps} label="Add LIFX" onPress={() => navigation.navigate('LifxToken', {})} />
-    </View>
   );
 }
 
@@ -79,7 +53,7 @@ export function LightsScreen(): ReactNode {
   }
   if (!hasConnections) {
     return (
-      <TabScreen title="Lights" footer={<AddButtons />}>
+      <TabScreen title="Lights" footer={<AddConnectionButtons />}>
         <EmptyState
           icon="bulb-outline"
           title="Connect your lights"
@@ -89,13 +63,13 @@ export function LightsScreen(): ReactNode {
     );
   }
   return (
-    <TabScreen title="Lights" action={<SelectionCount />} footer={<AddButtons />} scrollable={false}>
+    <TabScreen
+      title="Lights"
+      action={<SelectionCount />}
+      footer={<AddConnectionButtons />}
+      scrollable={false}
+    >
       <LightList />
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
-});

@@ -58,8 +58,7 @@ export function RemovalDialog({ connection, onCancel }: RemovalDialogProps): Rea
       <ConfirmDialog
         {...dialogProps}
         title="Schedules are still on the bridge"
-        message="Foredawn couldn't delete your exported schedules, so the bridge will keep switching the lights on. Reconnect the bridge and try again, unless you no longer use it."
-        cancelLabel="Keep bridge"
+        message="Foredawn couldn't delete your exported schedules, so the bridge may keep switching the lights on. Reconnect the bridge and try again, unless you no longer use it."
         confirmLabel="Remove anyway"
       />
     );
@@ -70,7 +69,7 @@ export function RemovalDialog({ connection, onCancel }: RemovalDialogProps): Rea
       title={`Remove ${name}?`}
       message={
         affectedLabels.length > 0
-          ? 'Its lights will no longer come on for:'
+          ? "Its lights won't come on for:"
           : 'No sunrise uses its lights. You can add it again at any time.'
       }
       confirmLabel="Remove"

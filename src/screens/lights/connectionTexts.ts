@@ -14,15 +14,15 @@ export const SOURCE_TEXTS: Record<LightSource, SourceTexts> = {
     reconnectLabel: 'Pair again',
     removeLabel: 'Remove bridge',
     unauthorized: { title: 'Pair this bridge again', message: 'It no longer accepts Foredawn' },
-    unreachable: { title: "Can't reach this bridge", message: "Check that it's on and on your Wi-Fi" },
-    empty: { title: 'No lights on this bridge', message: 'Add them in the Hue app first' },
+    unreachable: { title: "Can't reach this bridge", message: 'Check its power and your Wi-Fi' },
+    empty: { title: 'No lights on this bridge', message: 'Add them in the Hue app' },
   },
   lifx: {
     reconnectLabel: 'Replace token',
     removeLabel: 'Remove account',
     unauthorized: { title: 'Enter a new token', message: 'LIFX no longer accepts the saved one' },
     unreachable: { title: "Can't reach LIFX", message: 'Check your internet connection' },
-    empty: { title: 'No lights in this account', message: 'Add them in the LIFX app first' },
+    empty: { title: 'No LIFX lights yet', message: 'Add them in the LIFX app' },
   },
 };
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
+import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Row, type RowProps } from '@/components/Row';
 import { useCommand } from '@/hooks/useCommand';
@@ -23,9 +23,9 @@ const PERMISSION_TEXTS: Record<PermissionKind, PermissionText> = {
   },
   hibernationExempt: {
     icon: 'moon-outline',
-    title: 'Stay active if unused',
+    title: 'Stay active',
     grantedText: "Android won't hibernate Foredawn",
-    deniedText: 'Android hibernates apps after a few months. Switch off “Pause app activity if unused”.',
+    deniedText: 'Switch off “Pause app activity if unused”, or Android hibernates Foredawn',
   },
   exactAlarms: {
     icon: 'timer-outline',
@@ -72,14 +72,14 @@ export function PermissionRow({ kind }: { kind: PermissionKind }): ReactNode {
       iconColor="warning"
       subtitle={deniedText}
       subtitleColor="warning"
-      action={
-        <Button
-          variant="text"
-          label="Allow"
-          accessibilityLabel={`Allow ${rowProps.title}`}
-          onPress={requestPermission}
-        />
+      trailing={
+        <AppText variant="row" color="accent">
+          Allow
+        </AppText>
       }
+      chevron={false}
+      accessibilityHint="Opens the system setting"
+      onPress={requestPermission}
     />
   );
 }

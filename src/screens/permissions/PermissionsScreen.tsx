@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { InlineNote } from '@/components/InlineNote';
+import { HelpNote } from '@/components/HelpNote';
 import { InstructionsCard } from '@/components/InstructionsCard';
 import { SectionLabel } from '@/components/SectionLabel';
 import { StackScreen } from '@/components/StackScreen';
@@ -35,11 +35,11 @@ export function PermissionsScreen(): ReactNode {
       <PermissionRow kind="overlay" />
 
       <SectionLabel>Battery savers and autostart</SectionLabel>
-      <InlineNote>
+      <HelpNote>
         {
           "Many phones and cleaner apps add a battery saver that Foredawn can't see. Exclude it there too. Menu names vary by model."
         }
-      </InlineNote>
+      </HelpNote>
       {ownGuide && (
         <InstructionsCard
           initiallyExpanded

@@ -19,7 +19,7 @@ function formatAlarmSource({ ignoredPackages, alarmCorrectionMin }: AlarmFollow)
     ignoredPackages.length > 0 && `${ignoredPackages.length} ignored`,
     alarmCorrectionMin > 0 && `+${alarmCorrectionMin} min`,
   );
-  return adjustments || 'Any clock app';
+  return adjustments || 'Any app';
 }
 
 function formatIfttt({ hasKey, enabled }: IftttConfig): string {
