@@ -62,7 +62,6 @@ export function SliderTrack({
   };
 
   const panGesture = Gesture.Pan()
-    .withTestId(label)
     .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
     .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
     .onStart(() => thumbScale.set(withTiming(DRAGGED_THUMB_SCALE, { duration: durationsMs.control })))

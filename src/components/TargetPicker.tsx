@@ -106,12 +106,13 @@ interface TargetPickerProps extends TargetListProps {
 }
 
 export function TargetPicker({ visible, onClose, ...listProps }: TargetPickerProps): ReactNode {
+  const hasTargets = useEngineStatus((status) => status.targets.length > 0);
   return (
     <Sheet
       visible={visible}
       title="Choose lights"
       onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
+      footer={hasTargets && <Button label="Done" onPress={onClose} />}
     >
       <TargetList {...listProps} />
     </Sheet>

@@ -2,7 +2,7 @@ import type { ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
-/** The margins of a note at the bottom of a card. */
+/** The margins of a note below a row of an unpadded card. */
 export const cardNoteStyle: ViewStyle = {
   marginHorizontal: spacing.lg,
   marginTop: -spacing.xs,

@@ -12,12 +12,12 @@ export function formatProfileDuration({ durationMin }: SunriseProfile): string {
   return durationMin === 0 ? 'No fade' : formatMinutes(durationMin);
 }
 
-/** Returns `30 min · Twilight · Auto-off`. */
+/** Returns `30 min · Auto-off · Twilight`. */
 export function formatProfileSummary(profile: SunriseProfile): string {
   return joinDetails(
     formatProfileDuration(profile),
-    profile.twilightOn && 'Twilight',
     profile.autoOff && 'Auto-off',
+    profile.twilightOn && 'Twilight',
   );
 }
 

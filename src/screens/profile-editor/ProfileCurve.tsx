@@ -62,7 +62,8 @@ export function ProfileCurve({ plot, livePlot }: PlotProps): ReactNode {
           <LinearGradient colors={holdingShadeColors} style={StyleSheet.absoluteFill} />
         </Animated.View>
       </Animated.View>
-      <Svg width={plot.width} height={PLOT_HEIGHT} style={styles.mask}>
+      {/* Svg truncates a numeric width to an integer, which would leave the edge of a band uncovered. */}
+      <Svg width="100%" height={PLOT_HEIGHT} style={styles.mask}>
         <AnimatedPath fill={colors.surface} animatedProps={maskProps} />
       </Svg>
     </View>

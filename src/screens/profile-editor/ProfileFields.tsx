@@ -79,8 +79,7 @@ export function ProfileFields({ draft }: { draft: ProfileDraft }): ReactNode {
         </Reveal>
       </Card>
       <InlineNote style={styles.footnote}>
-        Each light stays within its own range. White-only lights skip twilight and show red as their warmest
-        white.
+        White-only lights skip twilight and show red as their warmest white.
       </InlineNote>
     </View>
   );

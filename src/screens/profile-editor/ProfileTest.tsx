@@ -9,7 +9,7 @@ import { getCurveState } from '@/domain/curve';
 import { SECOND_MS } from '@/domain/localTime';
 import type { OpenRun } from '@/domain/openRun';
 import type { SunriseProfile } from '@/domain/profile';
-import { formatNames, formatPercent, joinDetails } from '@/hooks/textFormat';
+import { formatCount, formatPercent, joinDetails } from '@/hooks/textFormat';
 import { formatDuration } from '@/hooks/timeFormat';
 import { useCommand } from '@/hooks/useCommand';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -40,13 +40,13 @@ export function TestButton({ profile, targetIds }: TestButtonProps): ReactNode {
   );
 }
 
-function TestProgress({ run: { profile, timeline, targetNames } }: { run: OpenRun }): ReactNode {
+function TestProgress({ run: { profile, timeline, lights } }: { run: OpenRun }): ReactNode {
   const now = Math.max(useCurrentTime(SECOND_MS), timeline.sunriseStart);
   const { color, brightness } = getCurveState(profile, timeline, now);
   return (
     <Row
       leading={<ColorDot color={color} />}
-      title={targetNames.length > 0 ? `Testing on ${formatNames(targetNames)}` : 'Test playing'}
+      title={lights.length > 0 ? `Testing on ${formatCount(lights.length, 'light')}` : 'Test playing'}
       subtitle={joinDetails(formatPercent(brightness), `${formatDuration(timeline.sunriseEnd - now)} left`)}
       style={styles.progress}
     />

@@ -53,5 +53,5 @@ export function getMaskPath(plot: Plot): string {
   const points = [runStart, twilightEnd, sunriseStart, plot.rampEnd, plot.plotEnd].map(
     (timestamp) => `${getPlotX(plot, timestamp).toFixed(1)} ${getPlotY(plot, timestamp).toFixed(1)}`,
   );
-  return `M0 0 L${points.join(' L')} V0 Z`;
+  return `M0 0 L${points.join(' L')} h1 V0 Z`;
 }

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { InlineNote } from '@/components/InlineNote';
 import { ProfileSwatch } from '@/components/ProfileSwatch';
 import { Row } from '@/components/Row';
 import { StackScreen } from '@/components/StackScreen';
+import { spacing } from '@/constants/theme';
 import type { SunriseProfile } from '@/domain/profile';
 import { formatProfileSummary, formatProfileUsers } from '@/hooks/profileFormat';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -39,9 +41,13 @@ export function ProfilesScreen(): ReactNode {
       {profiles.map((profile) => (
         <ProfileRow key={profile.id} profile={profile} />
       ))}
-      <InlineNote>
+      <InlineNote style={styles.note}>
         A profile sets how a sunrise looks. Choose one for your alarm or a schedule on the Schedules tab.
       </InlineNote>
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { marginTop: spacing.sm },
+});

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { memo, type ReactNode } from 'react';
 
 import { Banner } from '@/components/Banner';
 import type { ScheduleInput } from '@/domain/schedule';
@@ -25,7 +26,7 @@ function describeClash(
 }
 
 /** Shows the clashes that `schedule` would lose or win if it were saved. */
-export function ClashBanners({ schedule }: { schedule: ScheduleInput }): ReactNode {
+export const ClashBanners = memo(function ClashBanners({ schedule }: { schedule: ScheduleInput }): ReactNode {
   const engine = useEngine();
   // The preview changes with the other runs, so this subscribes to them.
   useFocusedEngineStatus((status) => status.upcomingRuns);
@@ -41,4 +42,4 @@ export function ClashBanners({ schedule }: { schedule: ScheduleInput }): ReactNo
       {...describeClash(summary, schedule.id)}
     />
   ));
-}
+}, dequal);

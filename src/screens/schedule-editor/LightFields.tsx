@@ -1,23 +1,34 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Banner } from '@/components/Banner';
 import { InlineNote } from '@/components/InlineNote';
 import { MissingTargetsNote } from '@/components/MissingTargetsNote';
 import { Row } from '@/components/Row';
 import { SwitchRow } from '@/components/SelectionRows';
 import { TargetPicker } from '@/components/TargetPicker';
 import { colors } from '@/constants/theme';
+import type { ExportFailure } from '@/domain/bridgeExport';
 import type { LightSource } from '@/domain/connection';
 import type { ScheduleInput } from '@/domain/schedule';
-import { formatTargetNames } from '@/hooks/scheduleFormat';
+import { EXPORT_FAILURE_TEXTS, formatTargetNames } from '@/hooks/scheduleFormat';
 import { useEngineStatus } from '@/hooks/useEngineStatus';
 import type { Form } from '@/hooks/useForm';
 
-export function LightFields({
-  form: { values, errors, updateValues },
-}: {
+function ExportFailureBanner({ failure }: { failure: ExportFailure }): ReactNode {
+  const { cause, remedy } = EXPORT_FAILURE_TEXTS[failure];
+  return (
+    <Banner color="danger" icon="alert-circle-outline" title={`Export failed: ${cause}`} message={remedy} />
+  );
+}
+
+interface LightFieldsProps {
   form: Form<ScheduleInput>;
-}): ReactNode {
+  exportFailure?: ExportFailure | null;
+}
+
+export function LightFields({ form, exportFailure }: LightFieldsProps): ReactNode {
+  const { values, errors, updateValues } = form;
   const targets = useEngineStatus((status) => status.targets);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { targetIds } = values;
@@ -53,6 +64,7 @@ export function LightFields({
           onValueChange={(exportToBridge) => updateValues({ exportToBridge })}
         />
       )}
+      {exportFailure && <ExportFailureBanner failure={exportFailure} />}
       <TargetPicker
         visible={isPickerOpen}
         targetIds={targetIds}

@@ -9,6 +9,7 @@ import { StackScreen } from '@/components/StackScreen';
 import { TextField } from '@/components/TextField';
 import type { StackScreenProps } from '@/constants/routes';
 import { opacities, spacing } from '@/constants/theme';
+import { EXPORT_FAILURE_TEXTS } from '@/hooks/scheduleFormat';
 import { showToast } from '@/hooks/toasts';
 import { useCommand } from '@/hooks/useCommand';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
@@ -37,15 +38,22 @@ export function ScheduleEditorScreen({ route }: StackScreenProps<'ScheduleEditor
 
   const [saveSchedule, isSaving] = useCommand('save the schedule', async () => {
     Keyboard.dismiss();
-    const input = form.validateValues();
-    if (!input) return;
-    const exportFailure = await engine.saveSchedule({ ...input, profileId: profile.id });
-    if (exportFailure) return form.resetValues({ ...input, exportToBridge: false });
-    showToast(
-      'success',
-      input.exportToBridge && !iftttOnlyMode ? 'Schedule saved and exported' : 'Schedule saved',
-    );
-    closeScreen();
+    const validValues = form.validateValues();
+    if (!validValues) return;
+    const input = { ...validValues, profileId: profile.id };
+    updateValues(input);
+    const exportFailure = await engine.saveSchedule(input);
+    if (exportFailure) {
+      updateValues({ exportToBridge: false });
+      showToast(
+        'error',
+        'Saved, but not exported',
+        `It runs from your phone, because ${EXPORT_FAILURE_TEXTS[exportFailure].cause}.`,
+      );
+    } else {
+      showToast('success', 'Schedule saved');
+      closeScreen();
+    }
   });
   const isExporting = isSaving && values.exportToBridge && !iftttOnlyMode;
   // `nextRun` is an occurrence of the stored schedule.
@@ -57,13 +65,7 @@ export function ScheduleEditorScreen({ route }: StackScreenProps<'ScheduleEditor
       title={route.params.scheduleId ? 'Edit schedule' : 'New schedule'}
       navigationIcon="close"
       footer={
-        <SaveFooter
-          errors={errors}
-          exportFailure={values.exportToBridge || iftttOnlyMode ? null : storedSchedule?.exportFailure}
-          isSaving={isSaving}
-          isExporting={isExporting}
-          onSave={saveSchedule}
-        />
+        <SaveFooter errors={errors} isSaving={isSaving} isExporting={isExporting} onSave={saveSchedule} />
       }
     >
       <View style={[styles.fields, isSaving && styles.locked, isExporting && styles.dimmed]}>
@@ -78,7 +80,8 @@ export function ScheduleEditorScreen({ route }: StackScreenProps<'ScheduleEditor
           error={errors.weekdays}
           onChange={(weekdays) => updateValues({ weekdays })}
         />
-        {values.weekdays.length > 0 && <ClashBanners schedule={{ ...values, profileId: profile.id }} />}
+        {/* No clash depends on the name, so typing it does not plan the runs again. */}
+        <ClashBanners schedule={{ ...values, name: '', profileId: profile.id }} />
         <TextField
           label="Name"
           placeholder="Optional"
@@ -92,7 +95,7 @@ export function ScheduleEditorScreen({ route }: StackScreenProps<'ScheduleEditor
           targetIds={values.targetIds}
           onChange={(profileId) => updateValues({ profileId })}
         />
-        {!iftttOnlyMode && <LightFields form={form} />}
+        {!iftttOnlyMode && <LightFields form={form} exportFailure={storedSchedule?.exportFailure} />}
         {route.params.scheduleId && (
           <>
             {nextRun && hasStoredTiming && <SkipRow run={nextRun} />}

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 import { TimeText } from '@/components/TimeText';
 import { Touchable } from '@/components/Touchable';
-import { radii, spacing } from '@/constants/theme';
+import { radii, spacing, typography } from '@/constants/theme';
 import { DAY_MS, formatTimeOfDay, MINUTE_MS, parseTimeOfDay, type TimeOfDay } from '@/domain/localTime';
 import type { SunriseProfile } from '@/domain/profile';
 import { planTimeline } from '@/domain/timeline';
@@ -32,9 +33,12 @@ export function WakeTime({ time, enabled, profile, onChange }: WakeTimeProps): R
   return (
     <View style={styles.container}>
       <Touchable aria-label={`Wake up at ${formattedTime}`} onPress={pickTime} style={styles.button}>
-        <AppText variant="caption" color="textSecondary">
-          Wake up at
-        </AppText>
+        <View style={styles.label}>
+          <AppText variant="caption" color="textSecondary">
+            Wake up at
+          </AppText>
+          <Icon name="pencil" color="textSecondary" size={typography.caption.fontSize} />
+        </View>
         <TimeText variant="hero" time={formattedTime} />
       </Touchable>
       <AppText variant="value" color={enabled ? 'accent' : 'textSecondary'} align="center">
@@ -46,6 +50,7 @@ export function WakeTime({ time, enabled, profile, onChange }: WakeTimeProps): R
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center' },
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   button: {
     alignItems: 'center',
     paddingHorizontal: spacing.sm,

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 import { findById, getById } from '@/domain/collections';
 import type { SunriseProfile } from '@/domain/profile';
 import { type CustomSchedule, getScheduleSchema, type ScheduleInput } from '@/domain/schedule';
@@ -53,5 +55,9 @@ export function useScheduleForm(scheduleId: string | undefined, iftttOnlyMode: b
   });
   const storedSchedule = useEngineStatus(({ schedules }) => findById(schedules, form.values.id));
   const profile = useEngineStatus((status) => getChosenProfile(form.values, status));
-  return { form, profile, storedSchedule };
+  // A save stores the schedule before its export ends, and nothing can be lost from then on.
+  const hasChanges = storedSchedule
+    ? !dequal(form.values, getScheduleInput(storedSchedule))
+    : form.hasChanges;
+  return { form: { ...form, hasChanges }, profile, storedSchedule };
 }

@@ -7,7 +7,6 @@ import type { CustomSchedule } from '@/domain/schedule';
 import { EXPORT_FAILURE_TEXTS } from '@/hooks/scheduleFormat';
 import { useFocusedEngineStatus } from '@/hooks/useEngineStatus';
 
-
 type NoteProps = ComponentProps<typeof InlineNote>;
 
 function getNoteProps(schedule: CustomSchedule, status: ExportStatus | undefined): NoteProps | null {
@@ -18,7 +17,7 @@ function getNoteProps(schedule: CustomSchedule, status: ExportStatus | undefined
       return {
         tone: 'warning',
         icon: 'sync-outline',
-        children: `${schedule.exportToBridge ? 'Bridge update' : 'Removal from the bridge'} pending. Trying again every 15 minutes.`,
+        children: `${schedule.exportToBridge ? 'Bridge update' : 'Removal from the bridge'} pending. Foredawn tries again every 15 minutes.`,
       };
     case 'exported':
       return schedule.enabled
@@ -36,7 +35,7 @@ export function ExportNote({ schedule }: { schedule: CustomSchedule }): ReactNod
     <>
       {schedule.exportFailure && (
         <InlineNote tone="error" style={cardNoteStyle}>
-          {`Export failed: ${EXPORT_FAILURE_TEXTS[schedule.exportFailure].cause}. Runs from your phone.`}
+          {`Export failed: ${EXPORT_FAILURE_TEXTS[schedule.exportFailure].cause}. The schedule runs from your phone.`}
         </InlineNote>
       )}
       {noteProps && <InlineNote style={cardNoteStyle} {...noteProps} />}

@@ -10,7 +10,7 @@ import { useEngineStatus } from '@/hooks/useEngineStatus';
 import { ActiveHoursRow } from './ActiveHoursRow';
 import { FollowLightsRow } from './FollowLightsRow';
 import { FollowProfileRow } from './FollowProfileRow';
-import { RunNotes } from './RunNotes';
+import { ClashNotes, SkipNotes } from './RunNotes';
 
 /** The profile and lights stay editable while following is off, because tests and intents use them too. */
 export function FollowCard(): ReactNode {
@@ -34,6 +34,8 @@ export function FollowCard(): ReactNode {
         value={enabled}
         onValueChange={(value) => updateFollow({ enabled: value })}
       />
+      <ClashNotes scheduleId={null} />
+      <SkipNotes scheduleId={null} />
       <Divider />
       <ActiveHoursRow hours={{ activeStart, activeEnd }} disabled={!enabled} onChange={updateFollow} />
       <Divider />
@@ -44,7 +46,6 @@ export function FollowCard(): ReactNode {
           <FollowLightsRow follow={follow} onChange={(targetIds) => updateFollow({ targetIds })} />
         </>
       )}
-      <RunNotes scheduleId={null} />
     </Card>
   );
 }

@@ -10,7 +10,6 @@ import { getFollowTargetIds } from '@/domain/targetExpansion';
 import { formatTargetNames } from '@/hooks/scheduleFormat';
 import { useEngineStatus } from '@/hooks/useEngineStatus';
 
-
 const ALL_SELECTED_LABEL = 'All selected';
 
 interface FollowLightsRowProps {

@@ -15,13 +15,25 @@ import { useEngine } from '@/hooks/useEngine';
 import { useFocusedEngineStatus } from '@/hooks/useEngineStatus';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 
+interface RunNotesProps {
+  /** Null selects the runs of the phone alarm. */
+  scheduleId: string | null;
+}
 
-function ClashNotes({ runs }: { runs: UpcomingRun[] }): ReactNode {
+function ClashSummaries({ runs }: { runs: UpcomingRun[] }): ReactNode {
   return useClashSummaries(runs).map(({ run, clash, days }) => (
     <InlineNote key={run.occurrenceKey} tone="warning" style={cardNoteStyle}>
       {`Won't run ${days}: ${formatClashCause(clash)} on ${clash.lightName}`}
     </InlineNote>
   ));
+}
+
+export function ClashNotes({ scheduleId }: RunNotesProps): ReactNode {
+  const runs = useFocusedEngineStatus(({ upcomingRuns }) =>
+    upcomingRuns.filter((run) => run.scheduleId === scheduleId && run.clash),
+  );
+  // The summaries subscribe to the clock, which a card without a clash does not need.
+  return runs.length > 0 && <ClashSummaries runs={runs} />;
 }
 
 function SkipNote({ run }: { run: UpcomingRun }): ReactNode {
@@ -42,18 +54,11 @@ function SkipNote({ run }: { run: UpcomingRun }): ReactNode {
   );
 }
 
-/** Lists the upcoming runs of a schedule that will not start. A null `scheduleId` selects the phone alarm. */
-export function RunNotes({ scheduleId }: { scheduleId: string | null }): ReactNode {
+export function SkipNotes({ scheduleId }: RunNotesProps): ReactNode {
   const runs = useFocusedEngineStatus(({ upcomingRuns }) =>
-    upcomingRuns.filter((run) => run.scheduleId === scheduleId && (run.skipped || run.clash)),
+    upcomingRuns.filter((run) => run.scheduleId === scheduleId && run.skipped),
   );
-  if (runs.length === 0) return null;
-  return (
-    <>
-      <ClashNotes runs={runs} />
-      {runs.map((run) => run.skipped && <SkipNote key={run.occurrenceKey} run={run} />)}
-    </>
-  );
+  return runs.map((run) => <SkipNote key={run.occurrenceKey} run={run} />);
 }
 
 const styles = StyleSheet.create({
