@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -62,7 +63,15 @@ export function Screen({
         ) : (
           <View style={styles.body}>{children}</View>
         )}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && (
+          <View style={styles.footer}>
+            <LinearGradient
+              colors={[colors.backgroundTransparent, colors.background]}
+              style={styles.footerFade}
+            />
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -71,5 +80,14 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
+  // As high as the body's bottom padding, so that it covers nothing at the end of the scroll range.
+  footerFade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    left: 0,
+    right: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
 });

@@ -2,6 +2,7 @@ import type { TextStyle } from 'react-native';
 
 export const colors = {
   background: '#121212',
+  backgroundTransparent: 'rgba(18, 18, 18, 0)',
   surface: '#1C1C1E',
   surfaceRaised: '#2C2C2E',
   surfaceSelected: '#3A3A3C',

@@ -20,7 +20,9 @@ const DAY_FORMATS = {
   date: new Intl.DateTimeFormat('en-GB', { timeZone: 'UTC', day: 'numeric', month: 'short' }),
 };
 
-export interface TimeFormatOptions {
+type WeekdayStyle = 'long' | 'short';
+
+interface TimeFormatOptions {
   getUtcOffsetMs: GetUtcOffsetMs;
   uses24HourClock: boolean;
   firstWeekday: number;
@@ -32,8 +34,8 @@ export interface TimeFormat {
   /** Returns `06:30` or `6:30 AM`. */
   formatTime: (timestamp: number) => string;
   formatTimeOfDay: (time: TimeOfDay) => string;
-  /** Returns `yesterday`, `today`, `tomorrow`, `Sat` within six days of `now`, or `Sat 16 Jan`. */
-  formatDay: (timestamp: number, now: number) => string;
+  /** Returns `yesterday`, `today`, `tomorrow`, `Sat` or `Saturday` within six days of `now`, or `Sat 16 Jan`. */
+  formatDay: (timestamp: number, now: number, style?: WeekdayStyle) => string;
   /** Like `formatDay`, for use in a sentence: `tomorrow`, `on Saturday` or `on Sat 16 Jan`. */
   formatDayPhrase: (timestamp: number, now: number) => string;
   /** Returns `Every day`, `Mon–Fri` or `Mon, Wed, Sat`. */
@@ -44,11 +46,11 @@ function formatEpochDay(epochDay: number, style: keyof typeof DAY_FORMATS): stri
   return DAY_FORMATS[style].format(epochDay * DAY_MS);
 }
 
-export function getWeekdayName(weekday: number, style: 'long' | 'short'): string {
+export function getWeekdayName(weekday: number, style: WeekdayStyle): string {
   return formatEpochDay(FIRST_SUNDAY_EPOCH_DAY + weekday, style);
 }
 
-function formatRelativeDay(epochDay: number, today: number, style: 'long' | 'short', prefix: string): string {
+function formatRelativeDay(epochDay: number, today: number, style: WeekdayStyle, prefix: string): string {
   const dayName =
     Math.abs(epochDay - today) < DAYS_PER_WEEK
       ? formatEpochDay(epochDay, style)
@@ -82,7 +84,8 @@ export function createTimeFormat({
     formatTime: (timestamp) =>
       formatClockTime(getLocalTime(timestamp, getUtcOffsetMs).minuteOfDay, uses24HourClock),
     formatTimeOfDay: (time) => formatClockTime(parseTimeOfDay(time), uses24HourClock),
-    formatDay: (timestamp, now) => formatRelativeDay(getEpochDay(timestamp), getEpochDay(now), 'short', ''),
+    formatDay: (timestamp, now, style = 'short') =>
+      formatRelativeDay(getEpochDay(timestamp), getEpochDay(now), style, ''),
     formatDayPhrase: (timestamp, now) =>
       formatRelativeDay(getEpochDay(timestamp), getEpochDay(now), 'long', 'on '),
     formatWeekdays: (weekdays) => formatWeekdayList(weekdays, orderedWeekdays),

@@ -6,10 +6,10 @@ import { useDependencies } from './useDependencies';
 import { useIsScreenActive } from './useVisibility';
 
 /**
- * Returns the current time, rounded down to a multiple of `intervalMs`. It causes re-renders only while the screen
- * is focused and the app visible.
+ * Returns the current time, rounded down to a multiple of `precisionMs`. It re-renders every `intervalMs`, but only
+ * while the screen is focused and the app visible.
  */
-export function useCurrentTime(intervalMs: number = MINUTE_MS): number {
+export function useCurrentTime(intervalMs: number = MINUTE_MS, precisionMs: number = intervalMs): number {
   const { clock, timer } = useDependencies();
   const isScreenActive = useIsScreenActive();
 
@@ -30,6 +30,6 @@ export function useCurrentTime(intervalMs: number = MINUTE_MS): number {
 
   return useSyncExternalStore(
     subscribeToTicks,
-    () => Math.floor(clock.getCurrentTime() / intervalMs) * intervalMs,
+    () => Math.floor(clock.getCurrentTime() / precisionMs) * precisionMs,
   );
 }

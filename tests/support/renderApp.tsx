@@ -69,6 +69,12 @@ export async function renderApp({ setup, beforeLaunch, ...environmentOptions }: 
     setAlarm: (time: TimeInput) => runInAct(() => environment.setAlarm(time)),
     advanceClockTo: (time: TimeInput) => runInAct(() => environment.advanceClockTo(time)),
     advanceClockBy: (durationMs: number) => runInAct(() => environment.advanceClockBy(durationMs)),
+    /** Hides the app until `time`, which is also faster than rendering every minute of a night. */
+    async reopenAppAt(time: TimeInput) {
+      await runInAct(() => activity.setVisible(false));
+      await runInAct(() => environment.advanceClockTo(time));
+      await runInAct(() => activity.setVisible(true));
+    },
     /** Leaves the app and returns, as after a visit to the system settings. */
     resumeApp: () => runInAct(() => activity.returnFromSettings()),
     getStatus: async () => (await loadEngine()).statusStore.getState(),

@@ -13,7 +13,7 @@ import { Stars } from './Stars';
 import { getSkyLayers, getSunProgress, type SkyState } from './skyState';
 
 const SHORT_SCREEN_HEIGHT = 720;
-const REGULAR_HEIGHTS = { sky: 338, landscape: 120 };
+const REGULAR_HEIGHTS = { sky: 328, landscape: 116 };
 const SHORT_HEIGHTS = { sky: 236, landscape: 76 };
 
 interface SkyScreenProps {
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   gradient: { flex: 1, justifyContent: 'flex-end' },
   horizonGlow: { position: 'absolute', top: '-60%', bottom: '-120%', left: '-75%', right: '-75%' },
   skyContent: { flexGrow: 1, paddingHorizontal: spacing.lg },
-  body: { paddingTop: spacing.md },
+  body: { paddingTop: spacing.sm },
 });

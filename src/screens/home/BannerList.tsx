@@ -6,7 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { sizes } from '@/constants/theme';
 
-import type { BannerContent } from './homeModel';
+import type { BannerContent } from './content/homeModel';
 import { useHomeAction } from './useHomeAction';
 
 /** The row that reveals further banners counts as one. */

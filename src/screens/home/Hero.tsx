@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { TimeText } from '@/components/TimeText';
 import { spacing } from '@/constants/theme';
 
-import type { HeroContent } from './heroContent';
+import type { HeroContent } from './content/heroContent';
 
 export function Hero({ content }: { content: HeroContent }): ReactNode {
   if (content.type === 'message') {

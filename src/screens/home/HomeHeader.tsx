@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { StatusDot } from '@/components/StatusDot';
 import { type ColorName, landscapeColors, radii, spacing } from '@/constants/theme';
 
-import type { ServiceState } from './serviceState';
+import type { ServiceState } from './content/serviceState';
 
 const STATE_PILLS: Record<ServiceState, { label: string; color: ColorName }> = {
   idle: { label: 'Idle', color: 'textSecondary' },

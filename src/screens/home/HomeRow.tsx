@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { ColorDot } from '@/components/ColorDot';
 import { Row } from '@/components/Row';
 
-import type { RowContent } from './homeModel';
+import type { RowContent } from './content/homeModel';
 import { useHomeAction } from './useHomeAction';
 
 export function HomeRow({ lightColor, action, button, ...rowProps }: Omit<RowContent, 'key'>): ReactNode {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import type { OpenRun } from '@/domain/openRun';
-import { showToast } from '@/hooks/toasts';
 import { useCommand } from '@/hooks/useCommand';
 import { useEngine } from '@/hooks/useEngine';
+import { useTestCommand } from '@/hooks/useTestCommand';
 
 interface MainActionProps {
   openRuns: OpenRun[];
@@ -19,11 +19,7 @@ function getStopLabel(openRuns: OpenRun[]): string {
 export function MainAction({ openRuns, canTest }: MainActionProps): ReactNode {
   const engine = useEngine();
   const [stopRuns, isStopping] = useCommand('stop the sunrise', () => engine.stopAllRuns());
-  const [startTest, isStarting] = useCommand('start the test', async () => {
-    const result = await engine.startTestRun();
-    if (result === 'busy') showToast('info', 'A sunrise is already playing');
-    if (result === 'noLights') showToast('info', 'No lights selected');
-  });
+  const [startTest, isStarting] = useTestCommand(() => engine.startTestRun());
 
   return openRuns.length > 0 ? (
     <Button

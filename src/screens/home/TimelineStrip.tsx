@@ -1,9 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { HorizontalGradient } from '@/components/HorizontalGradient';
 import { getProfileGradient, type GradientColors } from '@/components/lightColor';
 import { colors, lightColors, radii, spacing } from '@/constants/theme';
 import { SECOND_MS } from '@/domain/localTime';
@@ -11,7 +11,7 @@ import type { RunLog } from '@/domain/runLog';
 import { getRunPhase, getSunriseProgress } from '@/domain/timeline';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 
-import { getTimelineSegments, type TimelineMarker, type TimelineSegment } from './timelineSegments';
+import { getTimelineSegments, type TimelineMarker, type TimelineSegment } from './content/timelineSegments';
 
 const BAR_HEIGHT = 10;
 const THUMB_SIZE = 22;
@@ -64,12 +64,7 @@ export function TimelineStrip({ run, now }: { run: TimelineRun; now: number }): 
         const isCurrent = progress >= 0 && progress < 1;
         return (
           <View key={start.timestamp} style={{ flexGrow: durationMs / SECOND_MS, zIndex: isCurrent ? 1 : 0 }}>
-            <LinearGradient
-              colors={getSegmentColors(run, segment)}
-              start={[0, 0]}
-              end={[1, 0]}
-              style={styles.bar}
-            />
+            <HorizontalGradient colors={getSegmentColors(run, segment)} style={styles.bar} />
             {isCurrent && (
               <View style={[styles.thumbOutline, { left: `${progress * 100}%` }]}>
                 <View style={styles.thumb} />

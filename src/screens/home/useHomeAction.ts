@@ -2,8 +2,9 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommand } from '@/hooks/useCommand';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useEngine } from '@/hooks/useEngine';
+import { useReconnect } from '@/hooks/useReconnect';
 
-import type { HomeAction } from './homeModel';
+import type { HomeAction } from './content/homeModel';
 
 const OPERATIONS: Partial<Record<HomeAction['type'], string>> = {
   openClockApp: 'open your clock app',
@@ -17,6 +18,7 @@ const OPERATIONS: Partial<Record<HomeAction['type'], string>> = {
 export function useHomeAction(action: HomeAction | undefined): (() => void) | undefined {
   const engine = useEngine();
   const navigation = useAppNavigation();
+  const reconnect = useReconnect();
   const { installedApps, permissions } = useDependencies();
 
   const [performAction] = useCommand((action && OPERATIONS[action.type]) ?? 'open the settings', async () => {
@@ -28,9 +30,7 @@ export function useHomeAction(action: HomeAction | undefined): (() => void) | un
       case 'editSchedule':
         return navigation.navigate('ScheduleEditor', { scheduleId: action.scheduleId });
       case 'reconnect':
-        return action.connection.source === 'hue'
-          ? navigation.navigate('BridgePairing', { bridgeId: action.connection.id })
-          : navigation.navigate('LifxToken', { accountId: action.connection.id });
+        return reconnect(action.connection);
       case 'openClockApp':
         return installedApps.openClockApp(action.packageName);
       case 'requestPermission':

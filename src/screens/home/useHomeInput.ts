@@ -5,12 +5,14 @@ import { useFocusedEngineStatus } from '@/hooks/useEngineStatus';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 
-import type { HomeInput } from './homeModel';
+import type { HomeInput } from './content/homeModel';
 
 export function useHomeInput(): HomeInput {
   const { clock, installedApps } = useDependencies();
   const status = useFocusedEngineStatus((currentStatus) => currentStatus);
-  const now = useCurrentTime(status.openRuns.length > 0 ? SECOND_MS : MINUTE_MS);
+  // A test counts seconds. Other runs update the status at each step, which re-renders with the current time.
+  const isTestPlaying = status.openRuns.some((run) => run.trigger === 'test');
+  const now = useCurrentTime(isTestPlaying ? SECOND_MS : MINUTE_MS, SECOND_MS);
   const isOnline = useIsOnline();
   const timeFormat = useTimeFormat();
   return {

@@ -3,7 +3,9 @@ import type { RunIdentity } from '@/domain/runLog';
 import { joinDetails } from '@/hooks/textFormat';
 
 import type { HomeInput, RowContent } from './homeModel';
-import { createTriggerRow, getOpenRunRows, getUpcomingRunRows } from './runRows';
+import { getOpenRunRows } from './openRunRows';
+import { createTriggerRow } from './triggerRow';
+import { getUpcomingRunRows } from './upcomingRunRows';
 
 const NO_RUN_CAUSES = {
   followed: 'Its sunrise is over',

@@ -1,4 +1,5 @@
 import { getCurveState } from '@/domain/curve';
+import { MINUTE_MS } from '@/domain/localTime';
 import type { OpenRun } from '@/domain/openRun';
 import { findNextRun } from '@/domain/plannedRun';
 import { getHoldEnd, getRunEnd, getRunPhase } from '@/domain/timeline';
@@ -14,6 +15,11 @@ export type HeroContent =
   | { type: 'time' | 'brightness'; caption: string; value: string; detail: string }
   | { type: 'message'; title: string; detail: string };
 
+/** Shows no seconds, because they would not count down. */
+function formatTimeUntil(timestamp: number, now: number): string {
+  return `in ${formatDuration(Math.max(timestamp - now, MINUTE_MS))}`;
+}
+
 function createMessage(title: string, detail: string): HeroContent {
   return { type: 'message', title, detail };
 }
@@ -23,19 +29,19 @@ function createCountdown(caption: string, timestamp: number, { now, timeFormat }
     type: 'time',
     caption,
     value: timeFormat.formatTime(timestamp),
-    detail: `in ${formatDuration(timestamp - now)}`,
+    detail: formatTimeUntil(timestamp, now),
   };
 }
 
 function describeNextChange({ trigger, profile, timeline }: OpenRun, { now, settings }: HomeInput): string {
   const runEnd = getRunEnd(timeline);
-  const timeToRunEnd = formatDuration(runEnd - now);
   if (now >= runEnd) return 'Finishing…';
-  if (trigger === 'test' || settings.iftttOnlyMode) return `${timeToRunEnd} left`;
+  if (trigger === 'test') return `${formatDuration(runEnd - now)} left`;
+  if (settings.iftttOnlyMode) return `Ends ${formatTimeUntil(runEnd, now)}`;
   if (now < timeline.sunriseEnd && timeline.sunriseEnd <= runEnd) {
-    return `${profile.endBri > profile.startBri ? 'Full light' : 'Ends'} in ${formatDuration(timeline.sunriseEnd - now)}`;
+    return `${profile.endBri > profile.startBri ? 'Full light' : 'Ends'} ${formatTimeUntil(timeline.sunriseEnd, now)}`;
   }
-  return `${timeline.autoOffAt === null ? 'Wake up' : 'Lights off'} in ${timeToRunEnd}`;
+  return `${timeline.autoOffAt === null ? 'Wake up' : 'Lights off'} ${formatTimeUntil(runEnd, now)}`;
 }
 
 function getOpenRunHero(run: OpenRun, input: HomeInput): HeroContent {
