@@ -19,7 +19,7 @@ const CHEVRON_SIZE = 20;
 
 export interface RowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-checked' | 'haptic' | 'accessibilityHint'
+  'role' | 'aria-checked' | 'aria-expanded' | 'haptic' | 'accessibilityHint'
 > {
   title: string;
   titleVariant?: TextVariant;

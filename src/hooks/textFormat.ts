@@ -47,7 +47,7 @@ export function getRunName({ trigger, scheduleName }: RunIdentity): string {
 }
 
 /** Returns the cause of a clash as a clause: `your alarm starts first`. */
-export function formatClashCause({ winner, winnerHasStarted }: Clash): string {
+export function formatClashCause({ winner, winnerHasStarted }: Omit<Clash, 'lightName'>): string {
   const winnerName = winner.trigger === 'alarm' ? 'your alarm' : `“${getRunName(winner)}”`;
   return `${winnerName} ${winnerHasStarted ? 'started' : 'starts'} first`;
 }
