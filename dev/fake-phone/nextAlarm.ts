@@ -6,6 +6,7 @@ import type { WallClock } from './wallClock';
 
 /** Android's next alarm, which clock apps publish. */
 export class NextAlarm implements NextAlarmReader {
+  readCount = 0;
   private publishedAlarm: PublishedAlarm | null = null;
   private cancelFiring: CancelEvent | null = null;
 
@@ -14,7 +15,10 @@ export class NextAlarm implements NextAlarmReader {
     private readonly sendBroadcast: () => void,
   ) {}
 
-  getNextAlarm = (): PublishedAlarm | null => this.publishedAlarm && { ...this.publishedAlarm };
+  getNextAlarm = (): PublishedAlarm | null => {
+    this.readCount += 1;
+    return this.publishedAlarm && { ...this.publishedAlarm };
+  };
 
   /** Sets the value, which then stays as it is, even after `triggerAt`. */
   publishAlarm(alarm: PublishedAlarm | null, { sendsBroadcast = true } = {}): void {

@@ -5,6 +5,8 @@ import type { CancelEvent, VirtualClock } from './virtualClock';
 
 /** Decides whether the CPU is awake, and holds back the app's timers while it is not. */
 export class PowerManager implements Timer, WakeLock {
+  /** A renewal continues the period. `endAt` is Infinity while the lock is held. */
+  readonly wakeLockPeriods: { startAt: number; endAt: number }[] = [];
   private wakeLock: { acquiredAt: number; cancelTimeout: CancelEvent } | null = null;
   private releasedWakeLockMs = 0;
   private readonly wakeSources = new Set<symbol>();
@@ -27,14 +29,19 @@ export class PowerManager implements Timer, WakeLock {
   }
 
   acquireLock = (timeoutMs: number): void => {
+    const renewedPeriod = this.isWakeLockHeld ? this.wakeLockPeriods.at(-1) : undefined;
     this.releaseLock();
     const acquiredAt = this.clock.getCurrentTime();
+    if (renewedPeriod) renewedPeriod.endAt = Infinity;
+    else this.wakeLockPeriods.push({ startAt: acquiredAt, endAt: Infinity });
     const cancelTimeout = this.clock.scheduleEvent(acquiredAt + timeoutMs, this.releaseLock);
     this.wakeLock = { acquiredAt, cancelTimeout };
     this.resumeOverdueTimers();
   };
 
   releaseLock = (): void => {
+    const period = this.wakeLockPeriods.at(-1);
+    if (period && this.isWakeLockHeld) period.endAt = this.clock.getCurrentTime();
     this.releasedWakeLockMs = this.getWakeLockMs();
     this.wakeLock?.cancelTimeout();
     this.wakeLock = null;

@@ -54,7 +54,7 @@ function listRows({ events }: Scenario, result: ScenarioResult): TimelineRow[] {
   ].sort((first, second) => first.timestamp - second.timestamp);
 }
 
-function createRows<Entry extends { timestamp: number }>(
+export function createRows<Entry extends { timestamp: number }>(
   category: string,
   entries: Entry[],
   describeEntry: (entry: Entry) => string,
@@ -69,7 +69,14 @@ function describeEvent({ timestamp, type, ...fields }: ScenarioEvent): string {
   return Object.keys(fields).length > 0 ? `${type} ${formatJson(fields)}` : type;
 }
 
-function describeLightChange({ lightId, origin, on, brightness, color, transitionSec }: LightChange): string {
+export function describeLightChange({
+  lightId,
+  origin,
+  on,
+  brightness,
+  color,
+  transitionSec,
+}: LightChange): string {
   const colorText = typeof color === 'number' ? `${color} K` : color;
   const state = on ? `${brightness.toFixed(1)} %, ${colorText} in ${transitionSec} s` : 'off';
   return `${lightId}: ${state} (${origin})`;

@@ -35,7 +35,7 @@ export async function replayScenario(scenario: Scenario): Promise<ScenarioResult
 }
 
 /** The set-up runs in an earlier process, so the app starts from storage at `startAt`. */
-async function startApp(environment: Environment, scenario: Scenario): Promise<void> {
+export async function startApp(environment: Environment, scenario: Scenario): Promise<void> {
   const { clock, home, phone } = environment;
   await setUpApp(environment, { ...scenario, schedules: [] });
   phone.powerOff();

@@ -1,0 +1,28 @@
+import { defineInvariant } from './invariant';
+import { getForcedDelayMs, REACTION_TIME_MS } from './reactionTime';
+import { listLightChanges } from './recordQueries';
+import { WAKE_EXEMPTIONS, type WakeCase } from './wakeExemptions';
+import { listWakeTimes } from './wakeTimes';
+import type { SoakRecord } from '../replay/soakRecord';
+import { listTargetLights } from '../scenario/scenarioQueries';
+
+function listWakeCases(record: SoakRecord): WakeCase[] {
+  return listWakeTimes(record).flatMap((wakeTime) => {
+    const forcedDelayMs = getForcedDelayMs(record, wakeTime.timestamp);
+    const deadline = wakeTime.timestamp + forcedDelayMs + REACTION_TIME_MS;
+    if (deadline > record.scenario.endAt) return [];
+    return listTargetLights(record.scenario, wakeTime.targetIds).map((light) => {
+      const changes = listLightChanges(record, light.id).filter(({ timestamp }) => timestamp <= deadline);
+      return { ...wakeTime, light, changes, forcedDelayMs, deadline };
+    });
+  });
+}
+
+export const lightOnByWakeTime = defineInvariant<WakeCase>({
+  listCases: listWakeCases,
+  isSatisfied: ({ changes, timestamp }) =>
+    changes.some((change, index) => change.on && (changes[index + 1]?.timestamp ?? Infinity) > timestamp),
+  exemptions: WAKE_EXEMPTIONS,
+  describeViolation: ({ light, ring, run }) =>
+    `lightId=${light.id} is off at the wake time of ${ring ? 'an alarm' : 'a schedule'}: state=${run?.state} reason=${run?.reason}`,
+});

@@ -1,0 +1,59 @@
+import type { ProfileColor, SunriseProfile } from '@/domain/profile';
+import type { LightChange } from '@dev/fake-services/fakeLight';
+
+import { defineInvariant } from './invariant';
+import {
+  isTestRestore,
+  listOpenRuns,
+  listSwitchOns,
+  MAX_BRIGHTNESS_ERROR,
+  wasStateLost,
+} from './recordQueries';
+import type { SoakRecord } from '../replay/soakRecord';
+import type { SoakLight } from '../scenario/soakScenario';
+
+/** A white that is sent as xy reads back approximately. */
+const MAX_MIRED_ERROR = 10;
+
+function hasColor({ color }: LightChange, light: SoakLight, { mode, kelvin }: ProfileColor): boolean {
+  if (light.type === 'dimmable') return true;
+  if (mode === 'red' && light.supportsColor) return color === 'red';
+  if (typeof color !== 'number') return false;
+  const requestedKelvin = mode === 'red' ? light.minKelvin : kelvin;
+  const clampedKelvin = Math.min(Math.max(requestedKelvin, light.minKelvin), light.maxKelvin);
+  return Math.abs(1e6 / color - 1e6 / clampedKelvin) <= MAX_MIRED_ERROR;
+}
+
+function isFirstState(change: LightChange, light: SoakLight, profile: SunriseProfile): boolean {
+  if (change.color === 'blue') return profile.twilightOn && change.brightness === 1;
+  const [brightness, color] =
+    profile.durationMin === 0 ? [profile.endBri, profile.endColor] : [profile.startBri, profile.startColor];
+  return Math.abs(change.brightness - brightness) <= MAX_BRIGHTNESS_ERROR && hasColor(change, light, color);
+}
+
+/** A bridge plays whichever version of a profile it last received. */
+function listPossibleProfiles(record: SoakRecord, change: LightChange): SunriseProfile[] {
+  if (change.origin === 'app') return listOpenRuns(record, change).map((run) => run.profile);
+  const { profiles, events } = record.scenario;
+  return [...profiles, ...events.flatMap((event) => (event.type === 'saveProfile' ? event.profile : []))];
+}
+
+/** A light comes on without a transition and in the first state of a run, so its previous state never shows. */
+export const noFlash = defineInvariant<LightChange>({
+  listCases: listSwitchOns,
+  isSatisfied: (change, record) =>
+    change.transitionSec === 0 &&
+    record.scenario.lights.some(
+      (light) =>
+        light.id === change.lightId &&
+        listPossibleProfiles(record, change).some((profile) => isFirstState(change, light, profile)),
+    ),
+  exemptions: {
+    restoredAfterTest: (change, record) => isTestRestore(record, change),
+    /** The run that sent the command never reached the log, so its first state is unknown. */
+    stateLost: ({ timestamp, transitionSec }, record) =>
+      transitionSec === 0 && wasStateLost(record, { startAt: timestamp, endAt: timestamp }),
+  },
+  describeViolation: ({ lightId, origin, brightness, color, transitionSec }) =>
+    `lightId=${lightId} came on in no run's first state: origin=${origin} brightness=${brightness} color=${color} transitionSec=${transitionSec}`,
+});

@@ -1,0 +1,56 @@
+import type { RunEvent } from '@/domain/runLog';
+import type { LightChange } from '@dev/fake-services/fakeLight';
+
+import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
+import { hasOverlap, isWithinPeriod, type Period } from '../time';
+
+/** A bridge stores brightness in 254 levels. */
+export const MAX_BRIGHTNESS_ERROR = 0.5;
+
+export function listLightChanges({ lightChanges }: SoakRecord, lightId: string): LightChange[] {
+  return lightChanges.filter((change) => change.lightId === lightId);
+}
+
+/** Returns each command of the app or the bridge that switched a light on. */
+export function listSwitchOns(record: SoakRecord): LightChange[] {
+  return record.scenario.lights.flatMap(({ id }) =>
+    listLightChanges(record, id).filter(
+      (change, index, changes) => change.on && change.origin !== 'user' && !changes[index - 1]?.on,
+    ),
+  );
+}
+
+/** Returns the started runs that were open on the light at the time of the change, oldest first. */
+export function listOpenRuns({ runs }: SoakRecord, { lightId, timestamp }: LightChange): ObservedRun[] {
+  return runs.filter(
+    (run) => run.hasStarted && run.lightIds.includes(lightId) && isWithinPeriod(timestamp, run),
+  );
+}
+
+/** Returns true if `change` is a test's last command, and repeats the brightness that the light had before its first. */
+export function isTestRestore(record: SoakRecord, change: LightChange): boolean {
+  const run = listOpenRuns(record, change).at(-1);
+  if (run?.trigger !== 'test' || change.origin !== 'app') return false;
+  const changes = listLightChanges(record, change.lightId);
+  const firstIndex = changes.findIndex(
+    ({ origin, timestamp }) => origin === 'app' && timestamp >= run.startAt,
+  );
+  const previous = changes[firstIndex - 1];
+  return previous?.on === true && Math.abs(previous.brightness - change.brightness) <= MAX_BRIGHTNESS_ERROR;
+}
+
+export function hasRunEvent(run: ObservedRun, type: RunEvent['type']): boolean {
+  return run.events.some((event) => event.type === type);
+}
+
+export function hasDeath({ deaths }: SoakRecord, period: Period): boolean {
+  return deaths.some(({ timestamp }) => isWithinPeriod(timestamp, period));
+}
+
+/** Returns true if the app could not store what happened in `period`, and its process died before it could. */
+export function wasStateLost({ deaths }: SoakRecord, period: Period): boolean {
+  return deaths.some(
+    ({ timestamp, unsavedSince }) =>
+      unsavedSince !== null && hasOverlap({ startAt: unsavedSince, endAt: timestamp }, period),
+  );
+}
