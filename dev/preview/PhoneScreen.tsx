@@ -9,7 +9,7 @@ import { colors, opacities, radii, spacing } from '@/constants/theme';
 import type { FakePhone, RunningApp } from '@dev/fake-phone/fakePhone';
 
 import { formatPhoneTime } from './phoneTime';
-import { usePreviewStore } from './previewStore';
+import { usePolledValue } from './previewStore';
 import { createScreenTimer } from './screenTimer';
 
 export const SAFE_AREA_INSETS = { top: 28, right: 0, bottom: 16, left: 0 };
@@ -19,8 +19,8 @@ interface PhoneProps {
 }
 
 export function PhoneScreen({ phone }: PhoneProps): ReactNode {
-  const app = usePreviewStore(() => (phone.runningApp?.activity.isCreated ? phone.runningApp : null));
-  const isAppVisible = usePreviewStore(() => app?.activity.isVisible);
+  const app = usePolledValue(() => (phone.runningApp?.activity.isCreated ? phone.runningApp : null));
+  const isAppVisible = usePolledValue(() => app?.activity.isVisible);
   return (
     <View style={StyleSheet.absoluteFill}>
       {app && <PreviewApp key={app.processId} {...app} />}
@@ -47,7 +47,7 @@ function PreviewApp({ dependencies, loadEngine }: RunningApp): ReactNode {
 }
 
 function StatusBar({ phone }: PhoneProps): ReactNode {
-  const time = usePreviewStore(() => formatPhoneTime(phone));
+  const time = usePolledValue(() => formatPhoneTime(phone));
   return (
     <View aria-hidden style={styles.statusBar}>
       <AppText variant="captionStrong" style={styles.time}>

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { TimeOfDay } from '@/domain/localTime';
 import type { Environment } from '@dev/environment/environment';
@@ -13,7 +14,6 @@ interface PreviewState {
   environment: Environment | null;
   /** Virtual milliseconds per real millisecond. */
   clockSpeed: number;
-  /** The fakes are mutable and emit no change events, so each tick makes the selectors read them again. */
   tickCount: number;
   timePickerRequest: TimePickerRequest | null;
   errorMessage: string | null;
@@ -30,6 +30,11 @@ export const usePreviewStore = create<PreviewState>(() => ({
   timePickerRequest: null,
   errorMessage: null,
 }));
+
+/** The fakes emit no change events, so `readValue` runs at every tick. Its results are compared shallowly. */
+export function usePolledValue<Value>(readValue: () => Value): Value {
+  return usePreviewStore(useShallow(readValue));
+}
 
 export function reportError(error: unknown): void {
   console.error(error);

@@ -1,6 +1,6 @@
 import type { Timer } from '@/platform/time';
 
-const REAL_DELAY_MS = 100;
+const REAL_DELAY_MS = 250;
 
 /**
  * Delays each callback of `timer` by a little real time. A screen that renders once per virtual second would

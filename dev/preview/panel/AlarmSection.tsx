@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@/domain/localTime';
 import { CLOCK_PACKAGE } from '@dev/fake-phone/phoneSettings';
 
 import { formatPhoneTime, parseTypedTime } from '../phoneTime';
-import type { EnvironmentProps } from '../previewStore';
+import { type EnvironmentProps, usePolledValue } from '../previewStore';
 import { Chip, ChoiceRow, ControlRow, Note, Section } from './controls';
 
 const SNOOZE_MS = 10 * MINUTE_MS;
@@ -16,7 +16,10 @@ export function AlarmSection({ environment }: EnvironmentProps): ReactNode {
   const [text, setText] = useState('07:00');
   const [sourcePackage, setSourcePackage] = useState(CLOCK_PACKAGE);
   const time = parseTypedTime(text);
-  const alarm = phone.nextAlarm.getNextAlarm();
+  const alarmTime = usePolledValue(() => {
+    const alarm = phone.nextAlarm.getNextAlarm();
+    return alarm && formatPhoneTime(phone, alarm.triggerAt);
+  });
   const sourceOptions = Object.fromEntries(
     [...phone.settings.appLabels].map(([packageName, label]) => [label, packageName]),
   );
@@ -36,13 +39,13 @@ export function AlarmSection({ environment }: EnvironmentProps): ReactNode {
           style={[styles.input, !time && styles.invalidInput]}
         />
         <Chip label="Set alarm" disabled={!time} onPress={setAlarm} />
-        <Chip label="Clear" disabled={!alarm} onPress={() => environment.clearAlarm()} />
+        <Chip label="Clear" disabled={!alarmTime} onPress={() => environment.clearAlarm()} />
         <Chip
           label="Snooze"
-          disabled={!!alarm}
+          disabled={!!alarmTime}
           onPress={() => environment.setAlarm(phone.wallClock.getCurrentTime() + SNOOZE_MS, sourcePackage)}
         />
-        <Note>{alarm ? `Rings ${formatPhoneTime(phone, alarm.triggerAt)}` : 'Not set'}</Note>
+        <Note>{alarmTime ? `Rings ${alarmTime}` : 'Not set'}</Note>
       </ControlRow>
       <ChoiceRow label="App" options={sourceOptions} value={sourcePackage} onChange={setSourcePackage} />
     </Section>

@@ -3,15 +3,17 @@ import type { ReactNode } from 'react';
 import { DURATION_EXTRA, INTENT_ACTIONS } from '@/domain/intents';
 
 import { formatPhoneTime } from '../phoneTime';
-import type { EnvironmentProps } from '../previewStore';
+import { type EnvironmentProps, usePolledValue } from '../previewStore';
 import { Chip, ControlRow, Note, Section } from './controls';
 
 const VISIBLE_WEBHOOK_COUNT = 3;
 
 export function AutomationSection({ environment }: EnvironmentProps): ReactNode {
-  const webhookTexts = environment.home.ifttt.events
-    .slice(-VISIBLE_WEBHOOK_COUNT)
-    .map(({ timestamp, event }) => `${formatPhoneTime(environment.phone, timestamp)} ${event}`);
+  const webhookTexts = usePolledValue(() =>
+    environment.home.ifttt.events
+      .slice(-VISIBLE_WEBHOOK_COUNT)
+      .map(({ timestamp, event }) => `${formatPhoneTime(environment.phone, timestamp)} ${event}`),
+  );
   return (
     <Section label="Automation">
       <ControlRow label="Intent">

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@/domain/localTime';
 
 import { formatPhoneDate, formatPhoneTime } from '../phoneTime';
 import { previewController } from '../previewController';
-import { type EnvironmentProps, usePreviewStore } from '../previewStore';
+import { type EnvironmentProps, usePolledValue, usePreviewStore } from '../previewStore';
 import { Chip, ChoiceRow, ControlRow, Note, Section } from './controls';
 
 const CLOCK_SPEEDS = { Paused: 0, '1×': 1, '60×': 60, '600×': 600 };
@@ -13,6 +13,9 @@ const CLOCK_SPEEDS = { Paused: 0, '1×': 1, '60×': 60, '600×': 600 };
 export function ClockSection({ environment }: EnvironmentProps): ReactNode {
   const { phone } = environment;
   const clockSpeed = usePreviewStore((state) => state.clockSpeed);
+  const hasWakeUp = usePolledValue(() => phone.exactAlarms.getNextAlarmTime() !== null);
+  const time = usePolledValue(() => formatPhoneTime(phone));
+  const date = usePolledValue(() => formatPhoneDate(phone));
 
   function jumpToWakeUp(): Promise<void> {
     const wakeUpAt = phone.exactAlarms.getNextAlarmTime() ?? 0;
@@ -22,7 +25,7 @@ export function ClockSection({ environment }: EnvironmentProps): ReactNode {
   return (
     <Section label="Clock">
       <AppText variant="heading">
-        {formatPhoneTime(phone)} <Note>{formatPhoneDate(phone)}</Note>
+        {time} <Note>{date}</Note>
       </AppText>
       <ChoiceRow
         label="Speed"
@@ -31,11 +34,7 @@ export function ClockSection({ environment }: EnvironmentProps): ReactNode {
         onChange={previewController.setClockSpeed}
       />
       <ControlRow label="Jump">
-        <Chip
-          label="Next wake-up"
-          disabled={phone.exactAlarms.getNextAlarmTime() === null}
-          onPress={jumpToWakeUp}
-        />
+        <Chip label="Next wake-up" disabled={!hasWakeUp} onPress={jumpToWakeUp} />
         <Chip label="+5 min" onPress={() => environment.advanceClockBy(5 * MINUTE_MS)} />
       </ControlRow>
     </Section>

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { spacing } from '@/constants/theme';
 
 import { previewController } from '../previewController';
-import { type EnvironmentProps, reportError, usePreviewStore } from '../previewStore';
+import { type EnvironmentProps, reportError } from '../previewStore';
 import { AlarmSection } from './AlarmSection';
 import { AutomationSection } from './AutomationSection';
 import { ClockSection } from './ClockSection';
@@ -16,8 +16,6 @@ import { FaultsSection, ServicesSection } from './ServiceSections';
 import { Chip } from './controls';
 
 export function ControlPanel({ environment }: EnvironmentProps): ReactNode {
-  // The sections read the fakes directly, so the panel renders again at every tick.
-  usePreviewStore((state) => state.tickCount);
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View style={styles.header}>

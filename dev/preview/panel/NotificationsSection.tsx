@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { colors, spacing } from '@/constants/theme';
 
-import type { EnvironmentProps } from '../previewStore';
+import { type EnvironmentProps, usePolledValue } from '../previewStore';
 import { Chip, Note, Section } from './controls';
 
 const ACTION_LABELS = { skip: 'Skip', stop: 'Stop' };
@@ -17,7 +17,8 @@ interface NotificationProps {
 }
 
 export function NotificationsSection({ environment: { phone } }: EnvironmentProps): ReactNode {
-  const { serviceNotification, alerts } = phone.notifications;
+  const serviceNotification = usePolledValue(() => phone.notifications.serviceNotification);
+  const alerts = usePolledValue(() => [...phone.notifications.alerts.values()]);
   return (
     <Section label="Notifications">
       {serviceNotification ? (
@@ -32,7 +33,7 @@ export function NotificationsSection({ environment: { phone } }: EnvironmentProp
       ) : (
         <Note>The foreground service is not running.</Note>
       )}
-      {[...alerts.values()].map(({ kind, title, text }) => (
+      {alerts.map(({ kind, title, text }) => (
         <Notification key={kind} title={title} text={text} onPress={() => phone.pressNotification(kind)} />
       ))}
     </Section>

@@ -4,7 +4,7 @@ import type { PermissionKind } from '@/platform/permissions';
 import type { FakePhone } from '@dev/fake-phone/fakePhone';
 import { PERMISSION_KINDS } from '@dev/fake-phone/phoneSettings';
 
-import type { EnvironmentProps } from '../previewStore';
+import { type EnvironmentProps, usePolledValue } from '../previewStore';
 import { Chip, ControlRow, Note, Section } from './controls';
 
 const PERMISSION_LABELS: Record<PermissionKind, string> = {
@@ -17,6 +17,9 @@ const PERMISSION_LABELS: Record<PermissionKind, string> = {
 
 export function PhoneSection({ environment }: EnvironmentProps): ReactNode {
   const { phone } = environment;
+  const uses24HourClock = usePolledValue(() => phone.settings.uses24HourClock);
+  const isProcessRunning = usePolledValue(() => phone.runningApp !== null);
+  const isWakeLockHeld = usePolledValue(() => phone.power.isWakeLockHeld);
   return (
     <Section label="Phone">
       <ControlRow>
@@ -25,20 +28,23 @@ export function PhoneSection({ environment }: EnvironmentProps): ReactNode {
         <Chip label="Reboot" onPress={() => environment.rebootPhone()} />
         <Chip
           label="24-hour clock"
-          checked={phone.settings.uses24HourClock}
+          checked={uses24HourClock}
           onPress={() => toggleSetting(phone, 'uses24HourClock')}
         />
       </ControlRow>
       <Note>
-        Process {phone.runningApp ? 'running' : 'not running'} · wake lock{' '}
-        {phone.power.isWakeLockHeld ? 'held' : 'not held'}
+        Process {isProcessRunning ? 'running' : 'not running'} · wake lock{' '}
+        {isWakeLockHeld ? 'held' : 'not held'}
       </Note>
     </Section>
   );
 }
 
 export function PermissionsSection({ environment: { phone } }: EnvironmentProps): ReactNode {
-  const { settings } = phone;
+  const grantedKinds = usePolledValue(() =>
+    PERMISSION_KINDS.filter((kind) => phone.settings.isPermissionGranted(kind)),
+  );
+  const refusesRequests = usePolledValue(() => !phone.settings.grantsPermissionRequests);
   return (
     <Section label="Permissions">
       <ControlRow>
@@ -46,13 +52,13 @@ export function PermissionsSection({ environment: { phone } }: EnvironmentProps)
           <Chip
             key={kind}
             label={PERMISSION_LABELS[kind]}
-            checked={settings.isPermissionGranted(kind)}
+            checked={grantedKinds.includes(kind)}
             onPress={() => togglePermission(phone, kind)}
           />
         ))}
         <Chip
           label="Refuse when asked"
-          checked={!settings.grantsPermissionRequests}
+          checked={refusesRequests}
           onPress={() => toggleSetting(phone, 'grantsPermissionRequests')}
         />
       </ControlRow>

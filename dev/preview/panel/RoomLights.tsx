@@ -7,7 +7,7 @@ import { getDisplayColor } from '@/components/lightColor';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { FakeLight, LightOutput } from '@dev/fake-services/fakeLight';
 
-import type { EnvironmentProps } from '../previewStore';
+import { type EnvironmentProps, usePolledValue } from '../previewStore';
 import { Note } from './controls';
 
 const GLOW_SIZE = 104;
@@ -16,14 +16,15 @@ export function RoomLights({ environment }: EnvironmentProps): ReactNode {
   return (
     <View role="region" aria-label="Room" style={styles.room}>
       {environment.home.lights.map((light) => (
-        <RoomLight key={light.id} light={light} output={environment.getLightOutput(light.id)} />
+        <RoomLight key={light.id} light={light} environment={environment} />
       ))}
     </View>
   );
 }
 
 /** A press switches the light, as its wall switch would. */
-function RoomLight({ light, output }: { light: FakeLight; output: LightOutput }): ReactNode {
+function RoomLight({ environment, light }: EnvironmentProps & { light: FakeLight }): ReactNode {
+  const output = usePolledValue(() => environment.getLightOutput(light.id));
   const gradientId = useId();
   const color = getDisplayColor(output.color);
   // The square root approximates perceived brightness, and keeps 1 % visible.

@@ -6,7 +6,7 @@ import type { ServiceName } from '@dev/fake-phone/networkHost';
 import { IFTTT_KEY, LIFX_TOKEN } from '@dev/fake-services/credentials';
 import type { ServiceFault } from '@dev/fake-services/fakeService';
 
-import type { EnvironmentProps } from '../previewStore';
+import { type EnvironmentProps, usePolledValue } from '../previewStore';
 import { Chip, ChoiceRow, ControlRow, Section } from './controls';
 
 const SERVICES: { service: ServiceName; label: string }[] = [
@@ -25,14 +25,16 @@ const FAULTS: Record<string, ServiceFault> = {
 
 export function ServicesSection({ environment }: EnvironmentProps): ReactNode {
   const { bridge } = environment.home;
+  const isLinkButtonActive = usePolledValue(() => bridge.isLinkButtonActive());
+  const address = usePolledValue(() => bridge.address);
   return (
     <Section label="Services">
       <ControlRow label="Hue">
         <Chip
-          label={bridge.isLinkButtonActive() ? 'Link button pressed' : 'Press link button'}
+          label={isLinkButtonActive ? 'Link button pressed' : 'Press link button'}
           onPress={() => bridge.pressLinkButton()}
         />
-        <AppText variant="code">{bridge.address}</AppText>
+        <AppText variant="code">{address}</AppText>
       </ControlRow>
       <ControlRow label="LIFX">
         <Chip label="Copy token" onPress={() => setStringAsync(LIFX_TOKEN)} />
@@ -48,23 +50,21 @@ export function ServicesSection({ environment }: EnvironmentProps): ReactNode {
 
 export function FaultsSection({ environment }: EnvironmentProps): ReactNode {
   const { home, network } = environment;
+  const faults = usePolledValue(() => SERVICES.map(({ service }) => home.services[service].fault));
+  const isOnline = usePolledValue(() => network.isOnline);
   return (
     <Section label="Faults">
-      {SERVICES.map(({ service, label }) => (
+      {SERVICES.map(({ service, label }, index) => (
         <ChoiceRow
           key={service}
           label={label}
           options={FAULTS}
-          value={home.services[service].fault}
+          value={faults[index] ?? 'none'}
           onChange={(fault) => environment.setFault(service, fault)}
         />
       ))}
       <ControlRow label="Wi-Fi">
-        <Chip
-          label="Internet"
-          checked={network.isOnline}
-          onPress={() => network.setOnline(!network.isOnline)}
-        />
+        <Chip label="Internet" checked={isOnline} onPress={() => network.setOnline(!isOnline)} />
         <Chip label="Change bridge address" onPress={() => home.changeBridgeAddress()} />
       </ControlRow>
     </Section>
