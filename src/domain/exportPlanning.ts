@@ -1,11 +1,14 @@
 import { dequal } from 'dequal';
+import { weakMapMemoize } from 'reselect';
 
 import type { AppData } from './appData';
 import type { BridgeExport, BridgeProgram, DesiredExport, ExportMode } from './bridgeExport';
 import { createBridgeProgram } from './bridgeProgram';
 import { findById, getById } from './collections';
+import type { LightTarget } from './light';
 import { HOUR_MS, MINUTE_MS, type ClockReading } from './localTime';
 import type { UpcomingRun } from './plannedRun';
+import type { SunriseProfile } from './profile';
 import { listWeekOccurrences } from './recurrence';
 import type { CustomSchedule } from './schedule';
 import { expandTargets } from './targetExpansion';
@@ -26,6 +29,18 @@ export function getExportId(bridgeId: string, scheduleId: string): string {
   return `${bridgeId}:${scheduleId}`;
 }
 
+const createProgramForBridge = weakMapMemoize(
+  (
+    schedule: CustomSchedule,
+    profile: SunriseProfile,
+    targets: LightTarget[],
+    bridgeId: string,
+  ): BridgeProgram | null => {
+    const lights = expandTargets(schedule.targetIds, targets).filter((light) => light.parentId === bridgeId);
+    return lights.length > 0 ? createBridgeProgram(schedule, profile, lights) : null;
+  },
+);
+
 /** Returns null if the schedule has nothing to export to the bridge. */
 function createDesiredProgram(
   schedule: CustomSchedule,
@@ -33,12 +48,7 @@ function createDesiredProgram(
   data: AppData,
 ): BridgeProgram | null {
   if (!schedule.exportToBridge || data.settings.iftttOnlyMode) return null;
-  const lights = expandTargets(schedule.targetIds, data.targets).filter(
-    (light) => light.parentId === bridgeId,
-  );
-  return lights.length > 0
-    ? createBridgeProgram(schedule, getById(data.profiles, schedule.profileId), lights)
-    : null;
+  return createProgramForBridge(schedule, getById(data.profiles, schedule.profileId), data.targets, bridgeId);
 }
 
 export function isExportSynced(

@@ -1,8 +1,11 @@
+import { weakMapMemoize } from 'reselect';
+
 import { getAlarmKey, isAlarmFollowed, type TrackedAlarm } from './alarmTracking';
 import type { AppData } from './appData';
 import { predictClashes } from './clashes';
 import { getById } from './collections';
 import { listActiveExports } from './exportPlanning';
+import type { LightTarget } from './light';
 import type { ClockReading } from './localTime';
 import type { PlannedRun, RunRequest, UpcomingRun } from './plannedRun';
 import { listOccurrences, type OccurrenceRecord } from './recurrence';
@@ -11,16 +14,18 @@ import { expandTargets, findTargets, getFollowTargetIds } from './targetExpansio
 import { planTimeline } from './timeline';
 
 type Outcomes = Map<string, OccurrenceRecord['outcome']>;
+type RunTargets = Pick<RunRequest, 'lights' | 'targetNames'>;
 
-export function resolveRunTargets(
-  data: AppData,
-  targetIds: string[],
-): Pick<RunRequest, 'lights' | 'targetNames'> {
-  if (data.settings.iftttOnlyMode) return { lights: [], targetNames: [] };
-  return {
-    lights: expandTargets(targetIds, data.targets),
-    targetNames: findTargets(targetIds, data.targets).map((target) => target.name),
-  };
+// Memoized so that consecutive plans share their arrays, which makes them cheap to compare.
+const resolveTargets = weakMapMemoize((targets: LightTarget[], targetIds: string[]): RunTargets => ({
+  lights: expandTargets(targetIds, targets),
+  targetNames: findTargets(targetIds, targets).map((target) => target.name),
+}));
+
+export function resolveRunTargets(data: AppData, targetIds: string[]): RunTargets {
+  return data.settings.iftttOnlyMode
+    ? { lights: [], targetNames: [] }
+    : resolveTargets(data.targets, targetIds);
 }
 
 function planAlarmRuns(data: AppData, outcomes: Outcomes, clock: ClockReading): PlannedRun[] {
