@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
+
+import { typography } from '@/constants/theme';
+import { splitClockTime } from '@/hooks/timeFormat';
 
 import { AppText, type AppTextProps } from './AppText';
 
@@ -11,24 +14,15 @@ interface TimeTextProps extends Omit<AppTextProps, 'children'> {
 
 /** A large time, with AM or PM in smaller type so that it fits a narrow screen. */
 export function TimeText({ time, ...textProps }: TimeTextProps): ReactNode {
-  const [digits, dayPeriod] = time.split(' ');
+  const [digits, dayPeriod] = splitClockTime(time);
   return (
     <AppText numberOfLines={1} {...textProps}>
       {digits}
-      {dayPeriod !== undefined && (
-        <AppText
-          variant={textProps.variant === 'hero' ? 'heading' : 'row'}
-          color={textProps.color}
-          style={styles.dayPeriod}
-        >
-          {` ${dayPeriod}`}
-        </AppText>
-      )}
+      {dayPeriod !== undefined && <Text style={styles.dayPeriod}>{` ${dayPeriod}`}</Text>}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  // Android applies a nested line height to the whole line, which would clip the digits.
-  dayPeriod: { letterSpacing: 0, lineHeight: undefined },
+  dayPeriod: { fontSize: typography.heading.fontSize, fontWeight: '500', letterSpacing: 0 },
 });

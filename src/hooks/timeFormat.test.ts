@@ -40,7 +40,7 @@ test.each([
   [MINUTE_MS + 1, '2 min'],
   [HOUR_MS, '1 h'],
   [7 * HOUR_MS + 49 * MINUTE_MS, '7 h 49 min'],
-  [2 * DAY_MS + 3 * HOUR_MS + MINUTE_MS, '2 d 3 h'],
+  [2 * DAY_MS + 3 * HOUR_MS + MINUTE_MS, '2 days 3 h'],
 ])('formats a duration of %d ms as "%s"', (durationMs, expected) => {
   expect(formatDuration(durationMs)).toBe(expected);
 });

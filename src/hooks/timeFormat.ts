@@ -9,6 +9,8 @@ import {
   type TimeOfDay,
 } from '@/domain/localTime';
 
+import { formatCount } from './textFormat';
+
 const DAYS_PER_WEEK = 7;
 const FIRST_SUNDAY_EPOCH_DAY = 3;
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
@@ -92,16 +94,21 @@ export function createTimeFormat({
   };
 }
 
+/** Splits a formatted time into its digits and, on the 12-hour clock, AM or PM. */
+export function splitClockTime(time: string): string[] {
+  return time.split(/\s/);
+}
+
 function formatUnitPair(major: string, minorValue: number, minorUnit: string): string {
   return minorValue === 0 ? major : `${major} ${minorValue} ${minorUnit}`;
 }
 
-/** Returns `45 s`, `12 min`, `7 h 49 min` or `2 d 3 h`. Seconds and minutes are rounded up. */
+/** Returns `45 s`, `12 min`, `7 h 49 min` or `2 days 3 h`. Seconds and minutes are rounded up. */
 export function formatDuration(durationMs: number): string {
   if (durationMs > 0 && durationMs < MINUTE_MS) return `${Math.ceil(durationMs / SECOND_MS)} s`;
   const minutes = Math.max(0, Math.ceil(durationMs / MINUTE_MS));
   const hours = Math.floor(minutes / 60);
   if (hours === 0) return `${minutes} min`;
   if (hours < 24) return formatUnitPair(`${hours} h`, minutes % 60, 'min');
-  return formatUnitPair(`${Math.floor(hours / 24)} d`, hours % 24, 'h');
+  return formatUnitPair(formatCount(Math.floor(hours / 24), 'day'), hours % 24, 'h');
 }
