@@ -128,7 +128,7 @@ export const states: ScreenshotState[] = [
       await driver.resumeApp();
       if (name === 'banners') return;
       await driver.pressButton('more warnings');
-      await driver.getControl('button', 'Past sunrises').scrollIntoViewIfNeeded();
+      await driver.getControl('button', 'Sunrise history').scrollIntoViewIfNeeded();
     }),
   ),
 ];

@@ -6,15 +6,17 @@ const STOP_OPACITIES = [1, 0.8, 0.45, 0.16, 0.04, 0];
 
 interface GlowProps {
   color: string;
+  /** The visible part of a 100 by 100 glow. Android allocates a bitmap for the whole view, even if it is clipped. */
+  viewBox?: string;
   style: StyleProp<ViewStyle>;
 }
 
-/** An ellipse that fills `style` and fades towards its edge. */
-export const Glow = memo(function Glow({ color, style }: GlowProps): ReactNode {
+/** A radial gradient that is stretched to the size in `style`. */
+export const Glow = memo(function Glow({ color, viewBox = '0 0 100 100', style }: GlowProps): ReactNode {
   const gradientId = useId();
   return (
     <View style={style}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+      <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="none">
         <Defs>
           <RadialGradient id={gradientId}>
             {STOP_OPACITIES.map((opacity, index) => (

@@ -46,14 +46,14 @@ export function SkyScreen({ state, skyContent, footer, insetBottom, children }: 
       header={statusBarBackground}
       footer={footer}
       insetEdges={insetBottom ? ['bottom'] : []}
-      contentStyle={null}
+      contentStyle={styles.content}
     >
       <View style={[styles.sky, { minHeight: heights.sky }]}>
         {layers.map(({ name, opacity }) => (
           <FadingLayer key={name} opacity={opacity}>
             <LinearGradient colors={skyColors[name].gradient} style={styles.gradient}>
               <View style={{ height: heights.landscape }}>
-                <Glow color={skyColors[name].glow} style={styles.horizonGlow} />
+                <Glow color={skyColors[name].glow} viewBox="30 0 40 57" style={styles.horizonGlow} />
               </View>
             </LinearGradient>
           </FadingLayer>
@@ -70,9 +70,10 @@ export function SkyScreen({ state, skyContent, footer, insetBottom, children }: 
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   sky: { overflow: 'hidden' },
   gradient: { flex: 1, justifyContent: 'flex-end' },
-  horizonGlow: { position: 'absolute', top: '-60%', bottom: '-120%', left: '-75%', right: '-75%' },
+  horizonGlow: { position: 'absolute', top: '-60%', bottom: 0, left: 0, right: 0 },
   skyContent: { flexGrow: 1, paddingHorizontal: spacing.lg },
   body: { paddingTop: spacing.sm },
 });

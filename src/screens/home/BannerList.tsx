@@ -58,6 +58,7 @@ export function BannerList({ banners }: { banners: BannerContent[] }): ReactNode
             />
           }
           chevron={false}
+          aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import type { OpenRun } from '@/domain/openRun';
+import { showToast } from '@/hooks/toasts';
 import { useCommand } from '@/hooks/useCommand';
 import { useEngine } from '@/hooks/useEngine';
 import { useTestCommand } from '@/hooks/useTestCommand';
@@ -18,7 +19,11 @@ function getStopLabel(openRuns: OpenRun[]): string {
 
 export function MainAction({ openRuns, canTest }: MainActionProps): ReactNode {
   const engine = useEngine();
-  const [stopRuns, isStopping] = useCommand('stop the sunrise', () => engine.stopAllRuns());
+  const [stopRuns, isStopping] = useCommand('stop the sunrise', async () => {
+    await engine.stopAllRuns();
+    const leavesLightsOn = openRuns.some((run) => run.trigger !== 'test' && run.lights.length > 0);
+    if (leavesLightsOn) showToast('info', 'Sunrise stopped', 'Your lights stay as they are.');
+  });
   const [startTest, isStarting] = useTestCommand(() => engine.startTestRun());
 
   return openRuns.length > 0 ? (

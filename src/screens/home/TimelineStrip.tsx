@@ -9,6 +9,7 @@ import { colors, lightColors, radii, spacing } from '@/constants/theme';
 import { SECOND_MS } from '@/domain/localTime';
 import type { RunLog } from '@/domain/runLog';
 import { getRunPhase, getSunriseProgress } from '@/domain/timeline';
+import { splitClockTime } from '@/hooks/timeFormat';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 
 import { getTimelineSegments, type TimelineMarker, type TimelineSegment } from './content/timelineSegments';
@@ -38,7 +39,7 @@ function getSegmentColors(
 function MarkerLabel({ marker, align }: { marker: TimelineMarker; align: 'left' | 'right' }): ReactNode {
   const time = useTimeFormat().formatTime(marker.timestamp);
   // Five times with AM or PM do not fit a narrow screen.
-  const [digits] = time.split(' ');
+  const [digits] = splitClockTime(time);
   return (
     <View accessible aria-label={`${marker.label} at ${time}`} style={styles.label}>
       <AppText variant="value" align={align}>

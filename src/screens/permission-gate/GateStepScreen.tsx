@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { InlineNote } from '@/components/InlineNote';
 import { SkyScreen } from '@/components/sky/SkyScreen';
 import { colors, landscapeColors, radii, spacing } from '@/constants/theme';
 import { useCommand } from '@/hooks/useCommand';
@@ -53,13 +53,6 @@ export function GateStepScreen({ step, steps, onSkip }: GateStepScreenProps): Re
 
   const footer = (
     <>
-      <View aria-live="polite">
-        {wasRefused && (
-          <InlineNote tone="warning" style={styles.warning}>
-            {texts.warning}
-          </InlineNote>
-        )}
-      </View>
       <Button label={wasRefused ? texts.retryLabel : texts.requestLabel} onPress={requestPermission} />
       {step !== 'overlay' && (
         <Button
@@ -79,6 +72,7 @@ export function GateStepScreen({ step, steps, onSkip }: GateStepScreenProps): Re
       footer={footer}
       insetBottom
     >
+      <View style={styles.spacer} />
       <View aria-live="polite" style={styles.texts}>
         <AppText variant="sectionLabel" color="textSecondary">
           {showsProgress ? `Step ${stepIndex + 1} of ${steps.length}` : 'Permission needed'}
@@ -86,7 +80,11 @@ export function GateStepScreen({ step, steps, onSkip }: GateStepScreenProps): Re
         <AppText role="heading" variant="title" style={styles.title}>
           {texts.title}
         </AppText>
-        <AppText color="textBody">{texts.explanation}</AppText>
+        {wasRefused ? (
+          <Banner color="warning" icon="warning-outline" title="Not allowed yet" message={texts.warning} />
+        ) : (
+          <AppText color="textBody">{texts.explanation}</AppText>
+        )}
       </View>
     </SkyScreen>
   );
@@ -96,7 +94,7 @@ const styles = StyleSheet.create({
   progressBar: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.lg },
   segment: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: landscapeColors.track },
   filledSegment: { backgroundColor: colors.accent },
+  spacer: { flexGrow: 1, maxHeight: spacing.xxl, marginBottom: -spacing.sm },
   texts: { gap: spacing.sm, paddingHorizontal: spacing.sm },
   title: { maxWidth: 280 },
-  warning: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
 });

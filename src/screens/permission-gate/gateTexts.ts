@@ -15,7 +15,7 @@ export const GATE_TEXTS: Record<GateStep, GateText> = {
     explanation:
       'Foredawn needs “Display over other apps” to show its screens on this version of Android. Choose Foredawn in the list and switch it on.',
     requestLabel: 'Allow display over apps',
-    warning: "Not allowed yet. Foredawn can't open without this permission.",
+    warning: "Foredawn can't open without this permission. Choose Foredawn in the list and switch it on.",
     retryLabel: 'Open settings again',
   },
   notifications: {
@@ -23,15 +23,15 @@ export const GATE_TEXTS: Record<GateStep, GateText> = {
     explanation:
       "A silent notification shows when the next sunrise starts, and tells you at bedtime if a light can't be reached.",
     requestLabel: 'Allow notifications',
-    warning: "Notifications are off, so you won't be told if a sunrise fails.",
+    warning: "Without notifications you won't be told if a sunrise fails.",
     retryLabel: 'Open notification settings',
   },
   batteryExempt: {
-    title: 'Start on time, every morning',
+    title: 'Keep every sunrise right on time',
     explanation:
       'Battery savers stop apps during the night. Let Foredawn run in the background: it sleeps until your sunrise is due.',
     requestLabel: 'Allow background use',
-    warning: 'Not allowed yet. A sunrise may start late, or not at all.',
+    warning: 'A battery saver may delay your sunrise, or stop it.',
     retryLabel: 'Try again',
   },
 };

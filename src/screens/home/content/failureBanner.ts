@@ -37,7 +37,7 @@ function describeFailure(run: RunLog, input: HomeInput): FailureDescription {
   if (run.reason === 'missed') {
     return {
       key: 'failure',
-      message: 'Your phone was off, or it stopped Foredawn. Check the battery settings.',
+      message: 'Your phone was off, or it stopped Foredawn. Tap for battery help.',
       action: { type: 'openScreen', screen: 'Permissions' },
     };
   }
@@ -51,16 +51,20 @@ function describeFailure(run: RunLog, input: HomeInput): FailureDescription {
   return describeConnectionFailure(run, input);
 }
 
+function getOutcomeVerb({ reason, events }: RunLog): string {
+  if (reason === 'missed') return 'missed';
+  return events.some((event) => event.type === 'recovered') ? 'interrupted' : 'failed';
+}
+
 /** Returns the cause and the fix of the Error state, or null if no run has failed. */
 export function getFailureBanner(input: HomeInput): BannerContent | null {
   const run = findFailedRun(input);
   if (!run) return null;
   const subject = run.trigger === 'test' ? 'Test' : 'Sunrise';
-  const outcome = run.reason === 'missed' ? 'missed' : 'failed';
   return {
     color: 'danger',
     icon: 'alert-circle-outline',
-    title: `${subject} ${outcome} ${input.timeFormat.formatDayPhrase(run.startedAt, input.now)}`,
+    title: `${subject} ${getOutcomeVerb(run)} ${input.timeFormat.formatDayPhrase(run.startedAt, input.now)}`,
     dismissAction: run.closedAt === null ? undefined : { type: 'dismissFailedRun' },
     ...describeFailure(run, input),
   };

@@ -44,18 +44,22 @@ function describeNextChange({ trigger, profile, timeline }: OpenRun, { now, sett
   return `${timeline.autoOffAt === null ? 'Wake up' : 'Lights off'} ${formatTimeUntil(runEnd, now)}`;
 }
 
+function getDisconnectedHero({ reason, timeline }: OpenRun, { now, timeFormat }: HomeInput): HeroContent {
+  if (reason === 'unauthorized')
+    return createMessage('Access refused', 'Connect your lights again before the next sunrise.');
+  const retryEnd = getHoldEnd(timeline);
+  return createMessage(
+    'Lights unreachable',
+    now < retryEnd
+      ? `Still trying, until ${timeFormat.formatTime(retryEnd)}.`
+      : "This sunrise couldn't finish.",
+  );
+}
+
 function getOpenRunHero(run: OpenRun, input: HomeInput): HeroContent {
-  const { now, minuteOfDay, timeFormat } = input;
+  const { now, minuteOfDay } = input;
   const { profile, timeline } = run;
-  if (isRunDisconnected(run)) {
-    const retryEnd = getHoldEnd(timeline);
-    return createMessage(
-      "Can't reach your lights",
-      run.reason === 'unreachable' && now < retryEnd
-        ? `Foredawn keeps trying until ${timeFormat.formatTime(retryEnd)}.`
-        : "This sunrise couldn't be played.",
-    );
-  }
+  if (isRunDisconnected(run)) return getDisconnectedHero(run, input);
   if (getRunPhase(timeline, now) === 'twilight')
     return createCountdown('Sunrise starts at', timeline.sunriseStart, input);
   const greeting = minuteOfDay < NOON_MINUTE ? 'Good morning' : 'Time to rise';
@@ -83,15 +87,21 @@ function getIdleHero({
     );
   }
   if (!follow.enabled)
-    return createMessage('No sunrise planned', 'Follow your phone alarm, or add a schedule.');
+    return createMessage(
+      'No sunrise planned',
+      'Follow your phone alarm again, or add a schedule of your own.',
+    );
   switch (phoneAlarm.type) {
     case 'none':
       return createMessage('No alarm found', 'Set one in your clock app and the sunrise will follow it.');
-    case 'hidden':
+    case 'hidden': {
+      const { sourcePackage, triggerAt } = phoneAlarm.maskedBy;
+      const time = `${timeFormat.formatTime(triggerAt)} ${timeFormat.formatDayPhrase(triggerAt, now)}`;
       return createMessage(
         'Alarm hidden',
-        `${getAppLabel(phoneAlarm.maskedBy.sourcePackage) ?? 'Another app'} hides any later alarm until ${timeFormat.formatTime(phoneAlarm.maskedBy.triggerAt)} ${timeFormat.formatDayPhrase(phoneAlarm.maskedBy.triggerAt, now)}.`,
+        `${getAppLabel(sourcePackage) ?? 'Another app'} hides any later alarm until ${time}.`,
       );
+    }
     case 'outsideActiveHours':
       return createMessage(
         'Alarm outside active hours',

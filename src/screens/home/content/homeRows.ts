@@ -8,7 +8,7 @@ import { createTriggerRow } from './triggerRow';
 import { getUpcomingRunRows } from './upcomingRunRows';
 
 const NO_RUN_CAUSES = {
-  followed: 'Its sunrise is over',
+  followed: 'Sunrise ended or cancelled',
   followOff: 'Not followed',
   followUp: 'Snooze or backup alarm',
   outsideActiveHours: 'No sunrise',
@@ -48,6 +48,7 @@ function hasSunrise({ openRuns, upcomingRuns }: HomeInput): boolean {
 function getPhoneAlarmRow(input: HomeInput): RowContent | null {
   const { phoneAlarm, follow, openRuns, upcomingRuns, getAppLabel } = input;
   if (phoneAlarm.type === 'none' || phoneAlarm.type === 'hidden') {
+    if (openRuns.some((run) => run.trigger === 'alarm')) return null;
     const texts =
       hasSunrise(input) || !follow.enabled
         ? { title: 'No alarm found', subtitle: 'Set the next one in your clock app' }
@@ -88,7 +89,7 @@ function getFollowSettingRow(input: HomeInput): RowContent | null {
     icon: 'eye-off-outline',
     iconColor: 'warning',
     title: `${getAppLabel(phoneAlarm.maskedBy.sourcePackage) ?? 'Another app'} has an earlier alarm`,
-    subtitle: `Changes to your alarm show from ${timeFormat.formatTime(phoneAlarm.maskedBy.triggerAt)}`,
+    subtitle: `Yours is checked again at ${timeFormat.formatTime(phoneAlarm.maskedBy.triggerAt)}`,
     action: { type: 'openScreen', screen: 'AlarmSource' },
   };
 }

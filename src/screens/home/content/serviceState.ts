@@ -1,5 +1,5 @@
 import type { SkyState } from '@/components/sky/skyState';
-import type { OpenRun } from '@/domain/openRun';
+import type { OpenRun, RunConnection } from '@/domain/openRun';
 import { findNextRun } from '@/domain/plannedRun';
 import type { RunLog } from '@/domain/runLog';
 import { getRunPhase, getSunriseProgress, type RunPhase } from '@/domain/timeline';
@@ -18,11 +18,11 @@ export function findFailedRun({ openRuns, lastFailedRun }: HomeInput): RunLog | 
 }
 
 /** Returns true while a failed run reaches none of its lights. */
-export function isRunDisconnected({ state, connections }: OpenRun): boolean {
-  return (
-    state === 'failed' &&
-    connections.every(({ retriesExhausted, stage }) => retriesExhausted || stage === 'closed')
-  );
+export function isRunDisconnected({ state, connections, events }: OpenRun): boolean {
+  const hasFailed = ({ id, retriesExhausted, failureCount }: RunConnection): boolean =>
+    (retriesExhausted && failureCount > 0) ||
+    events.some((event) => event.type === 'unauthorized' && event.connectionId === id);
+  return state === 'failed' && connections.every(hasFailed);
 }
 
 export function getServiceState(input: HomeInput): ServiceState {
@@ -38,6 +38,5 @@ export function getSkyState(input: HomeInput): SkyState {
   if (!run) return findNextRun(input.upcomingRuns) ? { phase: 'sunrise', progress: 0 } : { phase: 'night' };
   if (isRunDisconnected(run)) return { phase: 'night' };
   if (getRunPhase(run.timeline, input.now) === 'twilight') return { phase: 'twilight' };
-  // Whole percents, so that a slow sunrise does not start an invisible animation every second.
-  return { phase: 'sunrise', progress: Math.round(getSunriseProgress(run.timeline, input.now) * 100) / 100 };
+  return { phase: 'sunrise', progress: getSunriseProgress(run.timeline, input.now) };
 }
