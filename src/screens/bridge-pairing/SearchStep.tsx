@@ -64,7 +64,7 @@ function BridgeRow({ bridge, isProbing, onPress }: BridgeRowProps): ReactNode {
           <Spinner />
         ) : (
           <AppText variant="row" color="accent">
-            Connect
+            Pair
           </AppText>
         )
       }
@@ -90,7 +90,7 @@ export function SearchStep({ title, state, discovery, onConnect, onReset }: Sear
     <>
       {!isSearching && (
         <Button
-          variant={bridges.length > 0 ? 'text' : 'primary'}
+          variant={bridges.length > 0 ? 'secondary' : 'primary'}
           label="Search again"
           onPress={discovery.reloadValue}
         />

@@ -22,7 +22,7 @@ const reportSchema = z.object({
 
 export function BugReportScreen(): ReactNode {
   const { deviceInfo } = useDependencies();
-  const form = useForm(reportSchema, () => ({ description: '', includeLog: true }));
+  const form = useForm(reportSchema, { description: '', includeLog: true });
   const { description, includeLog } = form.values;
   // Android does not report whether the share sheet was cancelled, so the screen stays open with its text.
   const [sharedDescription, setSharedDescription] = useState('');

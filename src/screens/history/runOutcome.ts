@@ -117,7 +117,7 @@ const EXPLAINERS: Record<CancelReason | FailureReason, (run: RunLog) => Explanat
       return { summary, cause: 'Another sunrise needed the same lights.' };
     return {
       summary,
-      cause: `${capitalizeText(formatClashCause({ winner: clashWinner, winnerHasStarted: true, lightName: '' }))}, and was using one of the same lights.`,
+      cause: `${capitalizeText(formatClashCause({ winner: clashWinner, winnerHasStarted: true }))}, and was using one of the same lights.`,
       fix: {
         title: 'Keep them apart',
         advice: 'Move one, or give it other lights',

@@ -7,7 +7,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { SwitchRow } from '@/components/SelectionRows';
 import { StackScreen } from '@/components/StackScreen';
 import { TextField } from '@/components/TextField';
-import { iftttInputSchema } from '@/domain/ifttt';
+import { type IftttInput, iftttInputSchema } from '@/domain/ifttt';
 import { showToast } from '@/hooks/toasts';
 import { useCommand } from '@/hooks/useCommand';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
@@ -31,11 +31,18 @@ const inputWithKeySchema = iftttInputSchema.refine(({ key }) => key !== '', {
 export function IftttScreen(): ReactNode {
   const engine = useEngine();
   const { hasKey, ...storedValues } = useEngineStatus((status) => status.ifttt);
-  const form = useForm(hasKey ? iftttInputSchema : inputWithKeySchema, () => ({ ...storedValues, key: '' }));
+  const form = useForm(hasKey ? iftttInputSchema : inputWithKeySchema, { ...storedValues, key: '' });
   const { discardDialogProps, closeScreen } = useDiscardConfirmation(form.hasChanges);
 
-  const [saveIfttt, isSaving] = useCommand('save the IFTTT settings', async () => {
+  function validateInput(): IftttInput | null {
     const input = form.validateValues();
+    // The invalid field may be scrolled out of view.
+    if (!input) showToast('error', 'Check the marked fields');
+    return input;
+  }
+
+  const [saveIfttt, isSaving] = useCommand('save the IFTTT settings', async () => {
+    const input = validateInput();
     if (!input) return;
     await engine.saveIfttt(input);
     showToast('success', 'IFTTT settings saved');
@@ -87,7 +94,7 @@ export function IftttScreen(): ReactNode {
         />
       ))}
       <HelpNote>In your applet, value1 is the trigger, value2 the state and value3 the wake time.</HelpNote>
-      <TestEventButton validateValues={form.validateValues} />
+      <TestEventButton validateValues={validateInput} />
       <DiscardDialog {...discardDialogProps} />
     </StackScreen>
   );

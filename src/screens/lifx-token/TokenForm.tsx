@@ -39,7 +39,7 @@ interface TokenFormProps {
 
 export function TokenForm({ title, account, onSaved }: TokenFormProps): ReactNode {
   const engine = useEngine();
-  const form = useForm(accountSchema, () => ({ token: '', label: account?.label ?? '' }));
+  const form = useForm(accountSchema, { token: '', label: account?.label ?? '' });
   const [requestError, setRequestError] = useState<string | null>(null);
   const { discardDialogProps } = useDiscardConfirmation(form.hasChanges);
 
