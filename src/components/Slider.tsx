@@ -97,8 +97,14 @@ export function Slider({
 
 const styles = StyleSheet.create({
   slider: { paddingTop: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   value: { fontVariant: ['tabular-nums'] },
   controls: { flexDirection: 'row', marginTop: -spacing.xs },
 });

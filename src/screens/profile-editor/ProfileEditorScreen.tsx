@@ -17,6 +17,7 @@ import { useEngine } from '@/hooks/useEngine';
 import { useForm } from '@/hooks/useForm';
 import { useLiveValue } from '@/hooks/useLiveValue';
 
+import { EarlyAutoOffNote } from './EarlyAutoOffNote';
 import { ProfileFields } from './ProfileFields';
 import { ProfilePreview } from './ProfilePreview';
 import { TestButton, TestStatus } from './ProfileTest';
@@ -60,6 +61,7 @@ export function ProfileEditorScreen({ route }: StackScreenProps<'ProfileEditor'>
       action={<TestButton profile={profile} targetIds={testTargetIds} />}
       footer={
         <>
+          <EarlyAutoOffNote profile={profile} />
           <TestStatus />
           <Button label="Save" loading={isSaving} onPress={saveProfile} />
         </>

@@ -8,26 +8,9 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { SwitchRow } from '@/components/SelectionRows';
 import { cardNoteStyle } from '@/components/cardNoteStyle';
 import { spacing } from '@/constants/theme';
-import { getCurveState } from '@/domain/curve';
-import type { SunriseProfile } from '@/domain/profile';
-import { planTimeline } from '@/domain/timeline';
-import { formatPercent } from '@/hooks/textFormat';
-import { formatDuration } from '@/hooks/timeFormat';
 
 import { LightStateCard } from './LightStateCard';
 import { type ProfileDraft, ProfileSlider } from './ProfileSlider';
-
-function EarlyAutoOffNote({ profile }: { profile: SunriseProfile }): ReactNode {
-  const timeline = planTimeline(profile, 0);
-  const { autoOffAt, sunriseEnd } = timeline;
-  if (autoOffAt === null || autoOffAt >= sunriseEnd) return null;
-  const { brightness } = getCurveState(profile, timeline, autoOffAt);
-  return (
-    <InlineNote tone="warning" style={cardNoteStyle}>
-      {`Auto-off comes ${formatDuration(sunriseEnd - autoOffAt)} before the sunrise ends, at ${formatPercent(brightness)}.`}
-    </InlineNote>
-  );
-}
 
 export function ProfileFields({ draft }: { draft: ProfileDraft }): ReactNode {
   const { profile, updateProfile } = draft;
@@ -42,7 +25,6 @@ export function ProfileFields({ draft }: { draft: ProfileDraft }): ReactNode {
             No fade: the lights come on at the end colour and brightness.
           </InlineNote>
         )}
-        <EarlyAutoOffNote profile={profile} />
       </Card>
       <LightStateCard title="Start" colorField="startColor" brightnessField="startBri" draft={draft} />
       <LightStateCard title="End" colorField="endColor" brightnessField="endBri" draft={draft} />
@@ -75,7 +57,6 @@ export function ProfileFields({ draft }: { draft: ProfileDraft }): ReactNode {
         <Reveal visible={profile.autoOff}>
           <Divider />
           <ProfileSlider field="autoOffMin" draft={draft} />
-          <EarlyAutoOffNote profile={profile} />
         </Reveal>
       </Card>
       <InlineNote style={styles.footnote}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, typography } from '@/constants/theme';
 import { formatTimeOfDay, MINUTE_MS } from '@/domain/localTime';
+import { splitClockTime } from '@/hooks/timeFormat';
 import { useLiveState } from '@/hooks/useLiveValue';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 
@@ -31,7 +32,7 @@ export function TimeAxis({ plot: initialPlot, livePlot }: PlotProps): ReactNode 
 
   function renderLabel(timestamp: number): ReactNode {
     // AM and PM do not fit.
-    const [digits] = timeFormat.formatTimeOfDay(formatTimeOfDay(timestamp / MINUTE_MS)).split(' ');
+    const [digits] = splitClockTime(timeFormat.formatTimeOfDay(formatTimeOfDay(timestamp / MINUTE_MS)));
     return (
       <AxisLabel key={timestamp} style={{ left: getPlotX(plot, timestamp) - AXIS_LABEL_WIDTH / 2 }}>
         {digits}

@@ -134,6 +134,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     minWidth: '45%',
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.lg,
     borderRadius: radii.md,
     backgroundColor: colors.surface,
