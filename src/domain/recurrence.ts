@@ -15,7 +15,8 @@ export interface OccurrenceRecord {
   id: string;
   runId: string;
   alarmAt: number;
-  outcome: 'started' | 'skipped' | 'clash' | 'missed';
+  /** `elapsed`: it was over when the app first saw it, so it was missed or played by a bridge alone. */
+  outcome: 'started' | 'skipped' | 'clash' | 'elapsed';
 }
 
 /** Returns the occurrences of the 7 local days that begin `firstDayOffset` days from today. */

@@ -46,16 +46,19 @@ test('does not repeat an occurrence after the clock is set back', async () => {
   expect(await app.getRuns()).toHaveLength(1);
 });
 
-test('runs an occurrence that was logged as missed while the clock was ahead', async () => {
-  const app = await createScheduleApp('23:00');
-  app.phone.wallClock.setCurrentTime(app.clock.getCurrentTime() + 2 * DAY_MS);
-  await app.advanceClockBy(0);
+test.each([false, true])(
+  'runs an occurrence that a wrong clock had passed, with exportToBridge=%s',
+  async (exportToBridge) => {
+    const app = await createScheduleApp('23:00', { schedules: [{ ...WORK, exportToBridge }] });
+    app.phone.wallClock.setCurrentTime(app.clock.getCurrentTime() + 2 * DAY_MS);
+    await app.advanceClockBy(0);
 
-  app.phone.wallClock.setCurrentTime(app.clock.getCurrentTime());
-  await app.advanceClockTo('06:45');
+    app.phone.wallClock.setCurrentTime(app.clock.getCurrentTime());
+    await app.advanceClockTo('06:45');
 
-  expect(app.getBrightness()).toBe(100);
-});
+    expect(app.getBrightness()).toBe(100);
+  },
+);
 
 test('runs a schedule that was saved while the clock was ahead', async () => {
   const app = await createScheduleApp('23:00', { schedules: [] });

@@ -11,9 +11,8 @@ type IsAttemptRunning = (run: OpenRun, connection: RunConnection) => boolean;
 
 function updatePhase(run: OpenRun, now: number): void {
   if (run.cancelledAt !== null) return;
-  const { runStart, sunriseStart, sunriseEnd } = run.timeline;
+  const { sunriseStart, sunriseEnd } = run.timeline;
   const reachedAt = Math.min(now, getRunEnd(run.timeline));
-  if (runStart < sunriseStart) addRunEventOnce(run, { type: 'twilightStarted' }, runStart);
   if (reachedAt >= sunriseStart) addRunEventOnce(run, { type: 'sunriseStarted' }, sunriseStart);
   if (reachedAt >= sunriseEnd) addRunEventOnce(run, { type: 'sunriseEnded' }, sunriseEnd);
   if (!hasOutcome(run)) run.state = getRunPhase(run.timeline, now);

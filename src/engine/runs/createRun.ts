@@ -109,6 +109,7 @@ export function createOpenRun(request: RunRequest, connections: Connection[], op
   }
   if (timeline.sunriseStart !== request.timeline.sunriseStart) addRunEvent(run, { type: 'startedLate' }, now);
   if (run.state === 'twilight') {
+    addRunEvent(run, { type: 'twilightStarted' }, run.startedAt);
     const whiteLights = run.lights.filter((light) => !light.supportsColor);
     addLightEvent(run, 'twilightSkipped', whiteLights, run.startedAt);
   }

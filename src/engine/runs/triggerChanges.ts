@@ -83,8 +83,10 @@ export function discardFutureRecords(draft: EngineState, state: EngineState, now
   for (const [index, schedule] of state.schedules.entries()) {
     if (schedule.savedAt > now) draft.schedules[index] = { ...schedule, savedAt: now };
   }
-  const occurrences = state.occurrences.filter(
-    ({ outcome, alarmAt }) => outcome !== 'missed' || alarmAt <= now,
-  );
-  if (occurrences.length < state.occurrences.length) draft.occurrences = occurrences;
+  for (const { id, runId, outcome, alarmAt } of state.occurrences) {
+    if (outcome !== 'elapsed' || alarmAt <= now) continue;
+    draft.occurrences = removeById(draft.occurrences, id);
+    draft.deletedRunIds.push(runId);
+    if (draft.lastFailedRun?.id === runId) draft.lastFailedRun = null;
+  }
 }
