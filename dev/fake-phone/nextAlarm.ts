@@ -1,22 +1,25 @@
 import type { PublishedAlarm } from '@/domain/alarmSource';
 import type { NextAlarmReader } from '@/platform/device';
 
+import { ListenerSet } from './listenerSet';
 import type { CancelEvent } from './virtualClock';
 import type { WallClock } from './wallClock';
 
 /** Android's next alarm, which clock apps publish. */
 export class NextAlarm implements NextAlarmReader {
-  readCount = 0;
   private publishedAlarm: PublishedAlarm | null = null;
   private cancelFiring: CancelEvent | null = null;
+  private readonly readListeners = new ListenerSet<void>();
 
   constructor(
     private readonly wallClock: WallClock,
     private readonly sendBroadcast: () => void,
   ) {}
 
+  addReadListener = this.readListeners.addListener;
+
   getNextAlarm = (): PublishedAlarm | null => {
-    this.readCount += 1;
+    this.readListeners.emitValue();
     return this.publishedAlarm && { ...this.publishedAlarm };
   };
 

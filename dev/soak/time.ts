@@ -12,6 +12,10 @@ export interface Period {
   endAt: number;
 }
 
+export function createInstant(timestamp: number): Period {
+  return { startAt: timestamp, endAt: timestamp };
+}
+
 export function isWithinPeriod(timestamp: number, { startAt, endAt }: Period): boolean {
   return timestamp >= startAt && timestamp <= endAt;
 }

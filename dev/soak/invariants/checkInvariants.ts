@@ -1,21 +1,27 @@
 import { exportMatchesSchedule, foreignSchedulesKept, noOrphanedBridgeResource } from './bridgeSchedules';
 import type { InvariantResult } from './invariant';
+import { lightOffAfterAutoOff } from './lightOffAfterAutoOff';
 import { lightOnByWakeTime } from './lightOnByWakeTime';
+import { noDimming } from './noDimming';
 import { noFlash } from './noFlash';
 import { noRelighting } from './noRelighting';
 import { noRepeatedRun, noRepeatedWebhook, oneBroadcastPerEvent } from './noRepetition';
+import { noUnplannedBridgeRun } from './noUnplannedBridgeRun';
 import { hueRateLimit, noLeakedWakeLock, noUnexpectedError } from './resourceUse';
 import type { SoakRecord } from '../replay/soakRecord';
 
 const INVARIANTS = {
   lightOnByWakeTime,
+  lightOffAfterAutoOff,
   noFlash,
+  noDimming,
   noRelighting,
   noRepeatedRun,
   oneBroadcastPerEvent,
   noRepeatedWebhook,
   noLeakedWakeLock,
   noOrphanedBridgeResource,
+  noUnplannedBridgeRun,
   exportMatchesSchedule,
   foreignSchedulesKept,
   hueRateLimit,

@@ -1,5 +1,6 @@
+import { ALARM_EXEMPTIONS } from './alarmExemptions';
 import { defineInvariant } from './invariant';
-import { getForcedDelayMs, REACTION_TIME_MS } from './reactionTime';
+import { getReactionDeadline } from './reactionTime';
 import { listLightChanges } from './recordQueries';
 import { WAKE_EXEMPTIONS, type WakeCase } from './wakeExemptions';
 import { listWakeTimes } from './wakeTimes';
@@ -8,12 +9,11 @@ import { listTargetLights } from '../scenario/scenarioQueries';
 
 function listWakeCases(record: SoakRecord): WakeCase[] {
   return listWakeTimes(record).flatMap((wakeTime) => {
-    const forcedDelayMs = getForcedDelayMs(record, wakeTime.timestamp);
-    const deadline = wakeTime.timestamp + forcedDelayMs + REACTION_TIME_MS;
+    const deadline = getReactionDeadline(record, wakeTime.timestamp);
     if (deadline > record.scenario.endAt) return [];
     return listTargetLights(record.scenario, wakeTime.targetIds).map((light) => {
       const changes = listLightChanges(record, light.id).filter(({ timestamp }) => timestamp <= deadline);
-      return { ...wakeTime, light, changes, forcedDelayMs, deadline };
+      return { ...wakeTime, light, changes, deadline };
     });
   });
 }
@@ -22,7 +22,7 @@ export const lightOnByWakeTime = defineInvariant<WakeCase>({
   listCases: listWakeCases,
   isSatisfied: ({ changes, timestamp }) =>
     changes.some((change, index) => change.on && (changes[index + 1]?.timestamp ?? Infinity) > timestamp),
-  exemptions: WAKE_EXEMPTIONS,
+  exemptions: { ...ALARM_EXEMPTIONS, ...WAKE_EXEMPTIONS },
   describeViolation: ({ light, ring, run }) =>
     `lightId=${light.id} is off at the wake time of ${ring ? 'an alarm' : 'a schedule'}: state=${run?.state} reason=${run?.reason}`,
 });

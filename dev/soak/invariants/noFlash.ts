@@ -1,6 +1,7 @@
 import type { ProfileColor, SunriseProfile } from '@/domain/profile';
 import type { LightChange } from '@dev/fake-services/fakeLight';
 
+import { createInstant } from '../time';
 import { defineInvariant } from './invariant';
 import {
   isTestRestore,
@@ -21,7 +22,12 @@ function hasColor({ color }: LightChange, light: SoakLight, { mode, kelvin }: Pr
   if (typeof color !== 'number') return false;
   const requestedKelvin = mode === 'red' ? light.minKelvin : kelvin;
   const clampedKelvin = Math.min(Math.max(requestedKelvin, light.minKelvin), light.maxKelvin);
-  return Math.abs(1e6 / color - 1e6 / clampedKelvin) <= MAX_MIRED_ERROR;
+  // As xy, a colour light also shows whites outside its range.
+  const [minMired, maxMired] = [
+    1e6 / Math.max(requestedKelvin, clampedKelvin),
+    1e6 / Math.min(requestedKelvin, clampedKelvin),
+  ];
+  return 1e6 / color >= minMired - MAX_MIRED_ERROR && 1e6 / color <= maxMired + MAX_MIRED_ERROR;
 }
 
 function isFirstState(change: LightChange, light: SoakLight, profile: SunriseProfile): boolean {
@@ -52,7 +58,7 @@ export const noFlash = defineInvariant<LightChange>({
     restoredAfterTest: (change, record) => isTestRestore(record, change),
     /** The run that sent the command never reached the log, so its first state is unknown. */
     stateLost: ({ timestamp, transitionSec }, record) =>
-      transitionSec === 0 && wasStateLost(record, { startAt: timestamp, endAt: timestamp }),
+      transitionSec === 0 && wasStateLost(record, createInstant(timestamp)),
   },
   describeViolation: ({ lightId, origin, brightness, color, transitionSec }) =>
     `lightId=${lightId} came on in no run's first state: origin=${origin} brightness=${brightness} color=${color} transitionSec=${transitionSec}`,

@@ -1,13 +1,17 @@
 import type { LightChange } from '@dev/fake-services/fakeLight';
 
+import { listFaults, losesResponses } from '../scenario/scenarioQueries';
+import { createInstant } from '../time';
 import { defineInvariant } from './invariant';
-import { isTestRestore, listLightChanges, listOpenRuns, wasStateLost } from './recordQueries';
+import { REACTION_TIME_MS } from './reactionTime';
+import { hasDeath, isTestRestore, listLightChanges, listOpenRuns, wasStateLost } from './recordQueries';
 import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
 
 /** The user switched off a light that `run` had commanded. */
 interface ManualOff extends LightChange {
   run: ObservedRun;
   firstCommand: LightChange;
+  lastCommand: LightChange;
   /** The command that next switched the light on, unless the user did. */
   relighting: LightChange | undefined;
 }
@@ -18,12 +22,19 @@ function listManualOffs(record: SoakRecord): ManualOff[] {
     if (!run) return [];
     const changes = listLightChanges(record, change.lightId);
     const index = changes.indexOf(change);
-    const firstCommand = changes
+    const commands = changes
       .slice(0, index)
-      .find(({ origin, on, timestamp }) => origin !== 'user' && on && timestamp >= run.startAt);
+      .filter(({ origin, on, timestamp }) => origin !== 'user' && on && timestamp >= run.startAt);
+    const [firstCommand, lastCommand] = [commands[0], commands.at(-1)];
     const nextOn = changes.slice(index).find(({ on }) => on);
-    return firstCommand
-      ? { ...change, run, firstCommand, relighting: nextOn?.origin === 'user' ? undefined : nextOn }
+    return firstCommand && lastCommand
+      ? {
+          ...change,
+          run,
+          firstCommand,
+          lastCommand,
+          relighting: nextOn?.origin === 'user' ? undefined : nextOn,
+        }
       : [];
   });
 }
@@ -36,8 +47,15 @@ export const noRelighting = defineInvariant<ManualOff>({
   exemptions: {
     restoredAfterTest: ({ relighting }, record) =>
       relighting !== undefined && isTestRestore(record, relighting),
-    stateLost: ({ firstCommand: { timestamp } }, record) =>
-      wasStateLost(record, { startAt: timestamp, endAt: timestamp }),
+    /** To the app, a light that is off after a first command without a response may never have received it. */
+    firstCommandUnconfirmed({ lastCommand: { timestamp, transitionSec } }, record) {
+      const period = { startAt: timestamp, endAt: timestamp + REACTION_TIME_MS };
+      return (
+        transitionSec === 0 &&
+        (hasDeath(record, period) || listFaults(record.scenario, period).some(losesResponses))
+      );
+    },
+    stateLost: ({ firstCommand: { timestamp } }, record) => wasStateLost(record, createInstant(timestamp)),
   },
   describeViolation: ({ lightId, relighting }) =>
     `lightId=${lightId} was switched on again after a manual off: origin=${relighting?.origin}`,

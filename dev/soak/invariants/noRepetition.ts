@@ -1,5 +1,6 @@
+import { createInstant } from '../time';
 import { defineInvariant } from './invariant';
-import { hasDeath, wasStateLost } from './recordQueries';
+import { hasDeath, wasCancelled, wasPlayedByBridgeAlone, wasStateLost } from './recordQueries';
 import { getRunOccurrenceId } from './wakeTimes';
 import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
 
@@ -30,10 +31,7 @@ export const noRepeatedRun = defineInvariant<RunStart>({
   isSatisfied: ({ earlierRuns }) => earlierRuns.length === 0,
   exemptions: {
     /** An alarm that was removed during its sunrise is a new alarm when it is set again. */
-    alarmSetAgain: ({ earlierRuns }) =>
-      earlierRuns.every(({ events }) =>
-        events.some((event) => event.type === 'cancelled' && event.reason === 'alarmChanged'),
-      ),
+    alarmSetAgain: ({ earlierRuns }) => earlierRuns.every((run) => wasCancelled(run, 'alarmChanged')),
   },
   describeViolation: ({ occurrenceId }) => `A second run started: occurrenceId=${occurrenceId}`,
 });
@@ -72,11 +70,15 @@ export const oneBroadcastPerEvent = defineInvariant<EventCount>({
   listCases: listEventCounts,
   isSatisfied: ({ runCount, broadcastCount }) => runCount === broadcastCount,
   exemptions: {
+    /** Events that are hours late would start the user's automations at the wrong time. */
+    playedByBridgeAlone: ({ timestamp, runCount, broadcastCount }, { runs }) =>
+      runCount - broadcastCount ===
+      runs.filter((run) => run.startAt === timestamp && wasPlayedByBridgeAlone(run)).length,
     /** Storing and sending cannot be atomic, and a resumed run must not repeat an event. */
     diedBeforeSending: ({ timestamp, runCount, broadcastCount }, record) =>
-      broadcastCount < runCount && hasDeath(record, { startAt: timestamp, endAt: timestamp }),
+      broadcastCount < runCount && hasDeath(record, createInstant(timestamp)),
     stateLost: ({ timestamp, runCount, broadcastCount }, record) =>
-      broadcastCount > runCount && wasStateLost(record, { startAt: timestamp, endAt: timestamp }),
+      broadcastCount > runCount && wasStateLost(record, createInstant(timestamp)),
   },
   describeViolation: ({ type, runCount, broadcastCount }) =>
     `Broadcasts do not match the log: type=${type} runCount=${runCount} broadcastCount=${broadcastCount}`,

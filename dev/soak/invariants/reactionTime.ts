@@ -37,3 +37,8 @@ export function getForcedDelayMs({ scenario, deaths }: SoakRecord, dueAt: number
   }
   return totalMs;
 }
+
+/** Returns when the app must have completed work that was due at `dueAt`. */
+export function getReactionDeadline(record: SoakRecord, dueAt: number): number {
+  return dueAt + getForcedDelayMs(record, dueAt) + REACTION_TIME_MS;
+}

@@ -1,11 +1,13 @@
-import type { RunEvent } from '@/domain/runLog';
+import type { CancelReason, RunEvent } from '@/domain/runLog';
 import type { LightChange } from '@dev/fake-services/fakeLight';
 
 import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
-import { hasOverlap, isWithinPeriod, type Period } from '../time';
+import type { SoakLight } from '../scenario/soakScenario';
+import { hasOverlap, isWithinPeriod, MINUTE_MS, type Period } from '../time';
 
 /** A bridge stores brightness in 254 levels. */
 export const MAX_BRIGHTNESS_ERROR = 0.5;
+const MAX_OVERDUE_MS = 10 * MINUTE_MS;
 
 export function listLightChanges({ lightChanges }: SoakRecord, lightId: string): LightChange[] {
   return lightChanges.filter((change) => change.lightId === lightId);
@@ -41,6 +43,32 @@ export function isTestRestore(record: SoakRecord, change: LightChange): boolean 
 
 export function hasRunEvent(run: ObservedRun, type: RunEvent['type']): boolean {
   return run.events.some((event) => event.type === type);
+}
+
+export function wasCancelled(run: ObservedRun, reason: CancelReason): boolean {
+  return run.events.some((event) => event.type === 'cancelled' && event.reason === reason);
+}
+
+export function getRunEnd({ timeline: { alarmAt, sunriseEnd, autoOffAt } }: ObservedRun): number {
+  return autoOffAt ?? Math.max(alarmAt, sunriseEnd);
+}
+
+export function isDrivenByBridge(run: ObservedRun, light: SoakLight): boolean {
+  return light.source === 'hue' && hasRunEvent(run, 'drivenByBridge');
+}
+
+/** Returns the time on the phone's clock from which the run is missed. */
+export function getLastStartTime({ timeline: { alarmAt, sunriseEnd, autoOffAt } }: ObservedRun): number {
+  return Math.min(autoOffAt ?? Infinity, Math.max(alarmAt, sunriseEnd) + MAX_OVERDUE_MS);
+}
+
+/** Returns true if the app only logged the run, after it was over. */
+export function wasPlayedByBridgeAlone(run: ObservedRun): boolean {
+  return (
+    hasRunEvent(run, 'drivenByBridge') &&
+    run.endAt === run.startAt &&
+    Number(run.closedAt) >= getLastStartTime(run)
+  );
 }
 
 export function hasDeath({ deaths }: SoakRecord, period: Period): boolean {

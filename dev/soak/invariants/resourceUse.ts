@@ -1,9 +1,9 @@
 import { WRITE_FAILURE_MESSAGE } from '../replay/ioFaults';
 import type { SoakRecord } from '../replay/soakRecord';
 import { listClockSegments } from '../scenario/scenarioQueries';
-import { MINUTE_MS, SECOND_MS, type Period } from '../time';
+import { createInstant, MINUTE_MS, SECOND_MS, type Period } from '../time';
 import { defineInvariant } from './invariant';
-import { hasDeath } from './recordQueries';
+import { hasDeath, wasStateLost } from './recordQueries';
 
 /** The longest wait between two requests is that for the end of a rate limit. */
 const MAX_REQUEST_GAP_MS = MINUTE_MS;
@@ -38,6 +38,10 @@ export const noLeakedWakeLock = defineInvariant({
     }));
   },
   isSatisfied: ({ timestamp, releasedAt }) => releasedAt - timestamp <= MAX_IDLE_HOLD_MS,
+  exemptions: {
+    /** The run that needed the lock never reached the log. */
+    stateLost: ({ timestamp }, record) => wasStateLost(record, createInstant(timestamp)),
+  },
   describeViolation: ({ timestamp, releasedAt }) =>
     `The wake lock was held without work: idleMs=${releasedAt - timestamp}`,
 });

@@ -6,12 +6,18 @@ import { breaksService, hasEvent, listFaults, wasLightUnreachable } from '../sce
 import type { SoakEvent, SoakLight } from '../scenario/soakScenario';
 import { isWithinPeriod, MINUTE_MS, SECOND_MS } from '../time';
 import type { Exemptions } from './invariant';
-import { hasRunEvent } from './recordQueries';
+import { getForcedDelayMs } from './reactionTime';
+import {
+  getRunEnd,
+  isDrivenByBridge,
+  hasRunEvent,
+  getLastStartTime,
+  wasPlayedByBridgeAlone,
+} from './recordQueries';
 import type { WakeTime } from './wakeTimes';
 
 export interface WakeCase extends WakeTime {
   light: SoakLight;
-  forcedDelayMs: number;
   deadline: number;
   /** The light's changes until `deadline`. */
   changes: LightChange[];
@@ -19,8 +25,6 @@ export interface WakeCase extends WakeTime {
 
 const STEP_INTERVAL_MS = 30 * SECOND_MS;
 const RATE_LIMIT_WINDOW_MS = MINUTE_MS;
-const FOLLOW_UP_WINDOW_MS = 30 * MINUTE_MS;
-const MAX_OVERDUE_MS = 10 * MINUTE_MS;
 
 const CANCELLING_EVENTS: Partial<Record<CancelReason, SoakEvent['type'][]>> = {
   skipped: ['skipNextRun', 'sendIntent'],
@@ -37,16 +41,6 @@ function holdsLightOf(winner: ObservedRun, loser: ObservedRun): boolean {
     Number(loser.closedAt) < Math.max(sunriseEnd, alarmAt) &&
     winner.lightIds.some((lightId) => loser.lightIds.includes(lightId))
   );
-}
-
-/** Each alarm that was published for a time within the window extends it. */
-function getFollowUpWindowEnd(firedAt: number, { publishedAlarmTimes }: SoakRecord): number {
-  return publishedAlarmTimes
-    .toSorted((first, second) => first - second)
-    .reduce(
-      (endAt, alarmAt) => (alarmAt <= endAt ? Math.max(endAt, alarmAt + FOLLOW_UP_WINDOW_MS) : endAt),
-      firedAt + FOLLOW_UP_WINDOW_MS,
-    );
 }
 
 /** A reason in the log counts only if the scenario confirms it. */
@@ -69,24 +63,6 @@ export const WAKE_EXEMPTIONS: Exemptions<WakeCase> = {
       (change) => change.origin !== 'user' && change.timestamp >= run.startAt,
     );
     return wasCommanded || switchOff.timestamp >= lastStepAt;
-  },
-
-  /** It was masked, set without a broadcast, or set after the time at which the clock app publishes early. */
-  alarmNeverAnnounced: ({ ring }) => ring?.wasAnnounced === false,
-
-  /** An alarm that follows a fired one within 30 minutes starts no run. */
-  backupAlarm({ ring, run }, record) {
-    if (!ring || (run && run.reason !== 'alarmChanged')) return false;
-    const publishedAt = ring.alarmAt - record.scenario.follow.alarmCorrectionMin * MINUTE_MS;
-    return record.runs
-      .filter(
-        (other) =>
-          other.trigger === 'alarm' && other.reason !== 'alarmChanged' && !hasRunEvent(other, 'alarmRemoved'),
-      )
-      .some(
-        ({ timeline: { alarmAt } }) =>
-          alarmAt < ring.alarmAt && publishedAt <= getFollowUpWindowEnd(alarmAt, record),
-      );
   },
 
   /** The light or its service did not work at the last attempt before the wake time. */
@@ -118,21 +94,34 @@ export const WAKE_EXEMPTIONS: Exemptions<WakeCase> = {
     wasLightUnreachable(scenario, light.id, run),
 
   /** The phone was off or asleep until the run was missed or over. */
-  phoneUnavailable({ run, forcedDelayMs }) {
-    if (!run || forcedDelayMs === 0) return false;
-    const { alarmAt, sunriseEnd, autoOffAt } = run.timeline;
-    const wakeEnd = Math.max(alarmAt, sunriseEnd);
-    const lastChanceAt = run.hasStarted
-      ? (autoOffAt ?? wakeEnd)
-      : Math.min(autoOffAt ?? Infinity, wakeEnd + MAX_OVERDUE_MS);
-    return alarmAt + forcedDelayMs >= lastChanceAt;
+  phoneUnavailable({ run, light, timestamp }, record) {
+    const delayMs = getForcedDelayMs(record, timestamp);
+    if (!run || delayMs === 0 || isDrivenByBridge(run, light)) return false;
+    const wasOpen = run.hasStarted && !wasPlayedByBridgeAlone(run);
+    return run.timeline.alarmAt + delayMs >= (wasOpen ? getRunEnd(run) : getLastStartTime(run));
   },
+
+  /** A run holds its lights only until its wake time, so a run that starts at that instant takes them. */
+  takenOver: ({ run, light, timestamp, deadline }, { runs }) =>
+    run !== undefined &&
+    hasRunEvent(run, 'takenOver') &&
+    runs.some(
+      (later) =>
+        later !== run &&
+        later.lightIds.includes(light.id) &&
+        isWithinPeriod(later.startAt, { startAt: timestamp, endAt: deadline }),
+    ),
 
   /** An occurrence runs at most once, so it is not repeated when a clock or zone change brings its time back. */
   ranBeforeClockChange: ({ run, timestamp }, { scenario }) =>
     run?.hasStarted === true &&
+    !wasPlayedByBridgeAlone(run) &&
     run.endAt <= timestamp &&
     hasEvent(scenario, ['shiftClock', 'setTimeZone'], { startAt: run.startAt, endAt: timestamp }),
+
+  /** A bridge has its own clock, so it starts late for a phone whose clock is ahead. */
+  bridgeClockBehind: ({ run, light, deadline }) =>
+    run !== undefined && isDrivenByBridge(run, light) && run.timeline.sunriseStart > deadline,
 
   /** A started run keeps the lights that it started with. */
   addedAfterStart: ({ run, light, timestamp }, { scenario }) =>

@@ -81,7 +81,7 @@ export function setFaultActive(replay: Replay, fault: Fault, isActive: boolean):
         ioFaults.killProcess('at power-off');
         return phone.powerOff();
       }
-      if (fault.republishDelayMs > 0) clockApp.republishAfter(fault.republishDelayMs);
+      if (fault.republishDelayMs > 0) clockApp.republishAfterDelay(fault.republishDelayMs);
       return phone.powerOn();
   }
 }

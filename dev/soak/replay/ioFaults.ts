@@ -26,9 +26,7 @@ export class IoFaults {
   private unsavedSince: number | null = null;
   private instant = { timestamp: 0, callCount: 0 };
 
-  constructor(private readonly phone: FakePhone) {
-    phone.ioInterceptor = (call, phase) => this.interceptCall(call, phase);
-  }
+  constructor(private readonly phone: FakePhone) {}
 
   scheduleKill(kill: ProcessKill): void {
     this.pendingKills.push({ ...kill });
@@ -45,7 +43,7 @@ export class IoFaults {
     this.phone.killProcess();
   }
 
-  private interceptCall(call: IoCall, phase: ProcessKill['phase']): void {
+  interceptCall(call: IoCall, phase: ProcessKill['phase']): void {
     if (phase === 'before') this.detectLoop(call);
     this.trackTransaction(call, phase);
     this.applyPendingKills(call, phase);

@@ -10,7 +10,7 @@ import { applySoakEvent, setFaultActive, type Replay } from './applySoakEvent';
 import { ClockApp } from './clockApp';
 import { IoFaults } from './ioFaults';
 import { observeBridge } from './observeBridge';
-import { observeRuns, recordIdTimes } from './observeRuns';
+import { RunObserver } from './runObserver';
 import type { SoakRecord } from './soakRecord';
 
 const EDIT_TYPES = [
@@ -21,15 +21,19 @@ const EDIT_TYPES = [
   'setFollowEnabled',
 ];
 
-/** Returns false if a failed write or process death prevented the edit, which the user then sees. */
+/** Returns false if the phone is off, or if a failed write or process death prevented the edit. */
 async function applyEdit(replay: Replay, storage: Storage, event: SoakEvent): Promise<boolean> {
   const { environment, ioFaults } = replay;
+  if (!environment.phone.isPoweredOn) return false;
   const countIncidents = (): number => ioFaults.deaths.length + ioFaults.failedWriteCount;
   const readSettings = async (): Promise<unknown> => {
     const { follow, profiles, schedules } = await storage.loadAppData(environment.phone.createId);
     return [follow, profiles, schedules.map(({ name, enabled }) => ({ name, enabled }))];
   };
 
+  // The app reconciles when it becomes visible, which precedes any edit.
+  environment.phone.startBackgroundTask((engine) => engine.reconcileRuns());
+  await environment.clock.advanceToStartOf(event.timestamp);
   const [incidentCount, settings] = [countIncidents(), await readSettings()];
   applySoakEvent(replay, event);
   await environment.clock.advanceToStartOf(event.timestamp);
@@ -63,12 +67,17 @@ export async function replaySoakScenario(scenario: SoakScenario): Promise<SoakRe
   const environment = await createNodeEnvironment({ ...scenario, startAt: scenario.startAt - HOUR_MS });
   const { home, network, phone } = environment;
   try {
-    const idTimes = recordIdTimes(phone);
+    const runObserver = new RunObserver(phone);
     const storage = await openStorage(phone.storage.database, phone.storage.keyValueStore);
     home.bridge.schedules.addForeignSchedules(scenario.foreignScheduleCount);
     await startApp(environment, { ...scenario, events: [] });
     network.latencyMs = scenario.latencyMs;
-    const [clockApp, ioFaults] = [new ClockApp(phone, scenario), new IoFaults(phone)];
+    const clockApp = new ClockApp(phone, scenario);
+    const ioFaults = new IoFaults(phone);
+    phone.ioInterceptor = (call, phase) => {
+      runObserver.recordCall();
+      ioFaults.interceptCall(call, phase);
+    };
 
     const events = await playEvents({ scenario, environment, clockApp, ioFaults }, storage);
     const bridge = await observeBridge(environment, storage);
@@ -76,9 +85,9 @@ export async function replaySoakScenario(scenario: SoakScenario): Promise<SoakRe
     return {
       ...environment.getTrace(),
       scenario: { ...scenario, events, endAt },
-      runs: observeRuns(scenario, await storage.listRuns(), idTimes),
+      runs: runObserver.observeRuns(scenario, await storage.listRuns()),
       alarmRings: clockApp.rings,
-      publishedAlarmTimes: clockApp.publishedTimes,
+      alarmAnnouncements: clockApp.announcements,
       deaths: ioFaults.deaths,
       failedWriteCount: ioFaults.failedWriteCount,
       hueCommands: ioFaults.hueCommands,

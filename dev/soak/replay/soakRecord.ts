@@ -1,7 +1,7 @@
 import type { RunLog } from '@/domain/runLog';
 import type { Trace } from '@dev/environment/trace';
 
-import type { SoakEvent, SoakScenario } from '../scenario/soakScenario';
+import type { SoakScenario } from '../scenario/soakScenario';
 import type { Period } from '../time';
 
 /** The period is in true time: from when the app created the entry until it closed it, or Infinity. */
@@ -14,8 +14,13 @@ export interface ObservedRun extends RunLog, Period {
 export interface AlarmRing {
   timestamp: number;
   alarmAt: number;
-  /** Android broadcast the alarm's first published time to the app, or the app read it. */
-  wasAnnounced: boolean;
+}
+
+/** Android broadcast the clock app's next alarm to the app, or the app read it. */
+export interface AlarmAnnouncement {
+  timestamp: number;
+  /** A whole minute on the phone's clock, or null for no alarm. */
+  publishedAt: number | null;
 }
 
 export interface ProcessDeath {
@@ -46,8 +51,7 @@ export interface SoakRecord extends Pick<
   /** In order of `startAt`. */
   runs: ObservedRun[];
   alarmRings: AlarmRing[];
-  /** Every time that the clock app published, in whole minutes on the phone's clock. */
-  publishedAlarmTimes: number[];
+  alarmAnnouncements: AlarmAnnouncement[];
   deaths: ProcessDeath[];
   failedWriteCount: number;
   hueCommands: { timestamp: number; address: string }[];

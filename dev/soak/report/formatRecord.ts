@@ -5,7 +5,7 @@ import type { NamedResult } from '../invariants/checkInvariants';
 import { listLightChanges } from '../invariants/recordQueries';
 import { listWakeTimes } from '../invariants/wakeTimes';
 import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
-import { formatLocalTime } from '../time';
+import { formatLocalTime, MINUTE_MS } from '../time';
 
 type FormatTime = (timestamp: number) => string;
 
@@ -19,13 +19,15 @@ function formatFields(fields: object, formatTime: FormatTime): string {
   return json.slice(1, -1).replaceAll('":', '=').replaceAll(',', ' ').replaceAll('"', '');
 }
 
-/** Leaves out each step of the app that lies between two others. */
+/** Leaves out the middle of each uninterrupted series of steps. */
 function listNotableChanges(record: SoakRecord): LightChange[] {
-  const isStep = (change?: LightChange): boolean => change?.origin === 'app' && change.transitionSec >= 1;
+  const isStep = (change?: LightChange): boolean => change?.origin === 'app' && change.on;
   const innerSteps = new Set(
     record.scenario.lights.flatMap(({ id }) =>
-      listLightChanges(record, id).filter((_, index, changes) =>
-        [-1, 0, 1].every((offset) => isStep(changes[index + offset])),
+      listLightChanges(record, id).filter(
+        (change, index, changes) =>
+          [-2, -1, 0, 1].every((offset) => isStep(changes[index + offset])) &&
+          change.timestamp - (changes[index - 1]?.timestamp ?? 0) < MINUTE_MS,
       ),
     ),
   );

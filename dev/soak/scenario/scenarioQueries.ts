@@ -50,13 +50,19 @@ export function listFaults({ faults }: SoakScenario, period: Period): Fault[] {
 
 const REQUEST_TIMEOUT_MS = 8000;
 
+/** Returns true if `fault` lets a request take effect although the app sees it fail. */
+export function losesResponses(fault: Fault): boolean {
+  return (
+    fault.type === 'lostResponses' || (fault.type === 'slowNetwork' && fault.latencyMs >= REQUEST_TIMEOUT_MS)
+  );
+}
+
 /** Returns true if `fault` makes requests to `service` fail. */
 export function breaksService(fault: Fault, service: 'hue' | 'lifx' | 'ifttt'): boolean {
   return (
     (fault.type === 'service' && fault.service === service) ||
     (fault.type === 'offline' && service !== 'hue') ||
-    (fault.type === 'slowNetwork' && fault.latencyMs >= REQUEST_TIMEOUT_MS) ||
-    fault.type === 'lostResponses'
+    losesResponses(fault)
   );
 }
 

@@ -1,0 +1,70 @@
+import type { LightChange } from '@dev/fake-services/fakeLight';
+
+import { defineInvariant } from './invariant';
+import { REACTION_TIME_MS } from './reactionTime';
+import { hasRunEvent, listLightChanges } from './recordQueries';
+import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
+import {
+  breaksService,
+  listFaults,
+  listTargetLights,
+  wasLightUnreachable,
+} from '../scenario/scenarioQueries';
+import type { SoakLight } from '../scenario/soakScenario';
+
+interface AutoOffCase {
+  timestamp: number;
+  run: ObservedRun;
+  light: SoakLight;
+  /** The light's changes until `timestamp`. */
+  changes: LightChange[];
+}
+
+function listAutoOffCases(record: SoakRecord): AutoOffCase[] {
+  return record.runs.flatMap((run) => {
+    const { autoOffAt } = run.timeline;
+    if (
+      !run.hasStarted ||
+      autoOffAt === null ||
+      hasRunEvent(run, 'cancelled') ||
+      autoOffAt >= record.scenario.endAt
+    )
+      return [];
+    // A bridge switches off by its own clock, which shows true time.
+    const timestamp = Math.min(
+      hasRunEvent(run, 'drivenByBridge') ? Math.max(run.endAt, autoOffAt) : run.endAt,
+      record.scenario.endAt,
+    );
+    return listTargetLights(record.scenario, run.lightIds).map((light) => {
+      const changes = listLightChanges(record, light.id).filter((change) => change.timestamp <= timestamp);
+      return { timestamp, run, light, changes };
+    });
+  });
+}
+
+export const lightOffAfterAutoOff = defineInvariant<AutoOffCase>({
+  listCases: listAutoOffCases,
+  isSatisfied: ({ changes }) => !changes.at(-1)?.on,
+  exemptions: {
+    takenOver: ({ run, light, timestamp }, { runs }) =>
+      runs
+        .slice(runs.indexOf(run) + 1)
+        .some((later) => later.hasStarted && later.lightIds.includes(light.id) && later.startAt <= timestamp),
+    turnedOnByUser: ({ run, changes }) =>
+      changes.some(({ origin, on, timestamp }) => origin === 'user' && on && timestamp >= run.startAt),
+    loggedOverdue: ({ run }) => hasRunEvent(run, 'finalCommandOverdue'),
+    loggedFailure: ({ run, light }, { scenario }) =>
+      run.state === 'failed' && listFaults(scenario, run).some((fault) => breaksService(fault, light.source)),
+    lightUnreachable: ({ light, timestamp }, { scenario }) =>
+      wasLightUnreachable(scenario, light.id, { startAt: timestamp - REACTION_TIME_MS, endAt: timestamp }),
+    /** A bridge accepts commands for an unreachable light, so the step that it missed looks like a manual change. */
+    missedLastStep: ({ run, light }, { scenario }) =>
+      light.source === 'hue' &&
+      hasRunEvent(run, 'autoOffOmitted') &&
+      wasLightUnreachable(scenario, light.id, {
+        startAt: run.startAt,
+        endAt: run.timeline.sunriseEnd + REACTION_TIME_MS,
+      }),
+  },
+  describeViolation: ({ light, run }) => `lightId=${light.id} is on after auto-off: state=${run.state}`,
+});

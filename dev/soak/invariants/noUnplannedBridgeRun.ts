@@ -1,0 +1,56 @@
+import type { LightChange } from '@dev/fake-services/fakeLight';
+
+import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
+import { breaksService, getClockSegment } from '../scenario/scenarioQueries';
+import { createInstant, isWithinPeriod, MINUTE_MS } from '../time';
+import { defineInvariant } from './invariant';
+import { getReactionDeadline } from './reactionTime';
+import { getRunEnd, hasRunEvent, wasStateLost } from './recordQueries';
+
+const EXPORT_RETRY_INTERVAL_MS = 15 * MINUTE_MS;
+const IRRELEVANT_EVENT_TYPES = ['setLight', 'killProcess', 'killAtIoCall', 'startTestRun', 'testProfile'];
+
+function includesCommand(run: ObservedRun, { lightId, timestamp }: LightChange): boolean {
+  const endAt = hasRunEvent(run, 'cancelled') ? run.endAt : getRunEnd(run);
+  return (
+    hasRunEvent(run, 'drivenByBridge') &&
+    run.lightIds.includes(lightId) &&
+    isWithinPeriod(timestamp, { startAt: run.timeline.runStart, endAt })
+  );
+}
+
+/** Returns when the app learned of something that can change what the bridge must play. */
+function listPlanChangeTimes({ scenario, alarmAnnouncements }: SoakRecord): number[] {
+  return [
+    ...scenario.events.filter(({ type }) => !IRRELEVANT_EVENT_TYPES.includes(type)),
+    ...alarmAnnouncements.filter(
+      ({ publishedAt }, index) => publishedAt !== (alarmAnnouncements[index - 1]?.publishedAt ?? null),
+    ),
+  ].map(({ timestamp }) => timestamp);
+}
+
+/** The bridge commands a light only within a run that the log attributes to it, and not after a cancellation. */
+export const noUnplannedBridgeRun = defineInvariant<LightChange>({
+  listCases: ({ lightChanges }) => lightChanges.filter(({ origin }) => origin === 'bridge'),
+  isSatisfied: (change, { runs }) => runs.some((run) => includesCommand(run, change)),
+  exemptions: {
+    noTimeToDisable: ({ timestamp }, record) =>
+      listPlanChangeTimes(record).some((startAt) =>
+        isWithinPeriod(timestamp, { startAt, endAt: getReactionDeadline(record, startAt) }),
+      ),
+    bridgeUnreachable: ({ timestamp }, record) =>
+      record.scenario.faults
+        .filter((fault) => breaksService(fault, 'hue'))
+        .some(({ startAt, endAt }) =>
+          isWithinPeriod(timestamp, {
+            startAt,
+            endAt: getReactionDeadline(record, endAt + EXPORT_RETRY_INTERVAL_MS),
+          }),
+        ),
+    /** The app cannot tell which occurrence the bridge is playing. */
+    phoneClockWrong: ({ timestamp }, { scenario }) =>
+      Math.abs(getClockSegment(scenario, timestamp).skewMs) >= MINUTE_MS,
+    stateLost: ({ timestamp }, record) => wasStateLost(record, createInstant(timestamp)),
+  },
+  describeViolation: ({ lightId }) => `The bridge commanded lightId=${lightId} outside its runs`,
+});
