@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.accentSurface,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -24,6 +24,20 @@ test('explains an empty history', async () => {
   expect(screen.getByText('No sunrises yet')).toBeOnTheScreen();
 });
 
+test('offers a retry when the history cannot be read', async () => {
+  const app = await renderSettings(null);
+  app.environment.phone.ioInterceptor = ({ kind, isWrite }) => {
+    if (kind === 'database' && !isWrite) throw new Error('SQLITE_IOERR');
+  };
+  await app.pressButton(/^History/);
+  expect(screen.getByText("Couldn't load the history")).toBeOnTheScreen();
+
+  app.environment.phone.ioInterceptor = null;
+  await app.pressButton('Try again');
+
+  expect(screen.getByText('No sunrises yet')).toBeOnTheScreen();
+});
+
 test('groups runs by day, newest first', async () => {
   await renderAfterNight((environment) => environment.runCommand((engine) => engine.startTestRun()));
 

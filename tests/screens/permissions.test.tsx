@@ -12,7 +12,7 @@ const renderWithout = (kind: PermissionKind) =>
 test('requests a missing battery exemption', async () => {
   const app = await renderWithout('batteryExempt');
 
-  await app.pressButton(/^Background use/);
+  await app.pressButton(/^Battery use/);
 
   expect(screen.getByText('Excluded from battery saving')).toBeOnTheScreen();
 });

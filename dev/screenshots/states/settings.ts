@@ -43,6 +43,9 @@ async function runFailingSunrise(driver: PreviewDriver): Promise<void> {
   await driver.advanceClockTo('07:30');
 }
 
+const publishCalendarAlarm: Step = (driver) =>
+  driver.changeEnvironment((environment) => environment.setAlarm('23:30', 'com.android.providers.calendar'));
+
 const enterInvalidEventName: Step = ({ page }) => page.getByLabel('Start event').fill('good morning');
 
 export const states: ScreenshotState[] = [
@@ -60,6 +63,7 @@ export const states: ScreenshotState[] = [
   createState('intents-broadcasts', ['Tasker and Automate', createScrollStep('Both carry')]),
   createState('alarm-source-empty', ['Alarm source']),
   createState('alarm-source', [publishAlarms, 'Alarm source']),
+  createState('alarm-source-hidden', [publishCalendarAlarm, 'Alarm source']),
   createState('permissions', [denyPermissions, 'Permissions and battery']),
   createState('permissions-vendors', [
     denyPermissions,

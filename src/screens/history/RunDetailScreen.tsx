@@ -13,7 +13,8 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { EventTimeline } from './EventTimeline';
 import { RunFacts } from './RunFacts';
-import { describeOutcome, type RunFix } from './runOutcome';
+import { describeOutcome } from './runOutcome';
+import type { RunFix } from './runReasons';
 import { useRunHistory } from './useRunHistory';
 
 function FixBanner({ title, advice, destination }: RunFix): ReactNode {

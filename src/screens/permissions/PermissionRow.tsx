@@ -17,7 +17,7 @@ interface PermissionText extends Pick<RowProps, 'icon' | 'title'> {
 const PERMISSION_TEXTS: Record<PermissionKind, PermissionText> = {
   batteryExempt: {
     icon: 'battery-half-outline',
-    title: 'Background use',
+    title: 'Battery use',
     grantedText: 'Excluded from battery saving',
     deniedText: 'Battery saver may stop sunrises',
   },
