@@ -1,3 +1,4 @@
+import { clampKelvin } from './curve';
 import type { LightCommand, LightReading, LightState } from './light';
 import { MINUTE_MS, SECOND_MS } from './localTime';
 import { listControlledLights, type OpenRun, type RunConnection, type RunLight } from './openRun';
@@ -26,18 +27,19 @@ export function getNextPollAt(run: OpenRun, connection: RunConnection): number |
   return connection.autoOffDriver === 'bridge' && lastPollAt < bridgePollAt ? bridgePollAt : null;
 }
 
-function differsFromState(reading: LightReading, state: LightState): boolean {
+function differsFromState(reading: LightReading, state: LightState, light: RunLight): boolean {
   if (Math.abs(reading.brightness - state.brightness) > MAX_BRIGHTNESS_DIFFERENCE) return true;
   if (typeof state.color !== 'number' || reading.color === null) return false;
   if (reading.color.mode !== 'kelvin') return true;
-  return Math.abs(1e6 / reading.color.kelvin - 1e6 / state.color) > MAX_MIRED_DIFFERENCE;
+  // A white that was sent as xy may lie outside the light's colour temperature range.
+  return Math.abs(1e6 / clampKelvin(reading.color.kelvin, light) - 1e6 / state.color) > MAX_MIRED_DIFFERENCE;
 }
 
 type ManualChanges = Pick<RunLight, 'wasReadOff' | 'wasTurnedOn' | 'differsFromLastStep'>;
 
 /** Returns the fields of `light` that `reading`, taken at `readAt`, changes. */
 export function detectManualChanges(
-  light: Pick<RunLight, 'wasReadOff' | 'lastStep'>,
+  light: RunLight,
   reading: LightReading,
   { sunriseEnd, readAt }: { sunriseEnd: number; readAt: number },
 ): Partial<ManualChanges> {
@@ -48,7 +50,7 @@ export function detectManualChanges(
   const hasSettled = lastStep !== null && readAt >= Math.max(sunriseEnd, lastStep.endsAt) + SETTLING_TIME_MS;
   return {
     wasTurnedOn: light.wasReadOff,
-    differsFromLastStep: hasSettled && differsFromState(reading, lastStep.state),
+    differsFromLastStep: hasSettled && differsFromState(reading, lastStep.state, light),
   };
 }
 

@@ -49,8 +49,12 @@ export function getCurveState(profile: SunriseProfile, timeline: RunTimeline, ti
 
 export type LightCapabilities = Pick<Light, 'lightType' | 'supportsColor' | 'minKelvin' | 'maxKelvin'>;
 
+export function clampKelvin(kelvin: number, light: LightCapabilities): number {
+  return Math.min(Math.max(kelvin, light.minKelvin), light.maxKelvin);
+}
+
 export function clampStateToLight({ brightness, color }: CurveState, light: LightCapabilities): LightState {
   if (light.lightType === 'dimmable') return { brightness, color: null };
   if (typeof color !== 'number') return { brightness, color: light.supportsColor ? color : light.minKelvin };
-  return { brightness, color: Math.min(Math.max(color, light.minKelvin), light.maxKelvin) };
+  return { brightness, color: clampKelvin(color, light) };
 }

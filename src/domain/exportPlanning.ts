@@ -14,8 +14,8 @@ import type { CustomSchedule } from './schedule';
 import { expandTargets } from './targetExpansion';
 import { getRunEnd, planTimeline } from './timeline';
 
-/** The mode stays unchanged for this long after an occurrence, because the bridge's clock may be behind. */
-const CLOCK_SKEW_MARGIN_MS = MINUTE_MS;
+/** How far a bridge's clock may differ from the phone's. */
+export const CLOCK_SKEW_MARGIN_MS = MINUTE_MS;
 
 interface BridgeOccurrence {
   key: string;
@@ -119,7 +119,10 @@ function getWaitingMode(
   if (clock.now >= occurrence.endsAt) return record?.mode ?? 'disabled';
 
   const run = upcomingRuns.find(({ occurrenceKey }) => occurrenceKey === occurrence.key);
-  return run && !run.skipped && !run.clash?.winnerHasStarted ? 'enabled' : 'disabled';
+  if (!run || run.skipped) return 'disabled';
+  // In a tie the winner starts together with the bridge's first command, which is too late to disable it.
+  const isImminent = clock.now >= run.timeline.runStart - CLOCK_SKEW_MARGIN_MS;
+  return run.clash && (run.clash.winnerHasStarted || isImminent) ? 'disabled' : 'enabled';
 }
 
 function getDesiredExport(
@@ -151,11 +154,13 @@ export function listDesiredExports(bridgeId: string, context: ExportContext): De
   return context.data.schedules.flatMap((schedule) => getDesiredExport(schedule, bridgeId, context) ?? []);
 }
 
-/** Returns the instants at which an export's mode may change because its occurrence has passed. */
-export function listExportDeadlines(data: AppData, clock: ClockReading): number[] {
-  return data.bridgeExports.flatMap(({ scheduleId }) => {
+/** Returns the instants at which an export's mode may change: after its occurrence, and before a predicted clash. */
+export function listExportDeadlines({ data, upcomingRuns, clock }: ExportContext): number[] {
+  const occurrenceEnds = data.bridgeExports.flatMap(({ scheduleId }) => {
     const schedule = findById(data.schedules, scheduleId);
     const occurrence = schedule?.enabled ? findBridgeOccurrence(schedule, data, clock) : undefined;
     return occurrence ? occurrence.endsAt + CLOCK_SKEW_MARGIN_MS : [];
   });
+  const losingRuns = upcomingRuns.filter((run) => run.clash && run.drivingBridgeIds.length > 0);
+  return [...occurrenceEnds, ...losingRuns.map((run) => run.timeline.runStart - CLOCK_SKEW_MARGIN_MS)];
 }

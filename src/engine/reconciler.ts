@@ -26,6 +26,7 @@ import {
   cancelRunsWithChangedTrigger,
   discardFutureRecords,
   observeAlarm,
+  takeOverOutdatedAutoOffs,
 } from './runs/triggerChanges';
 import { armWatchdog, WakeUpScheduler } from './wakeUpScheduler';
 
@@ -109,6 +110,7 @@ export class Reconciler {
       discardFutureRecords(draft, store.state, now);
       applyAlarmObservation(draft, observeAlarm(store.state, published, clock));
       cancelRunsWithChangedTrigger(draft, now);
+      takeOverOutdatedAutoOffs(draft, store.state, clock);
       advanceOpenRuns(draft);
     });
 

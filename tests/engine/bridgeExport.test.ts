@@ -1,19 +1,4 @@
-import { MINUTE_MS } from '@/domain/localTime';
-
-import { createTestApp, type TestAppOptions } from './createTestApp';
-
-const WORK = { id: 'work', time: '06:45', targetIds: ['bedside', 'ceiling'], exportToBridge: true };
-
-async function createExportApp(time: string, options?: TestAppOptions) {
-  const app = await createTestApp({
-    profile: { autoOff: true, autoOffMin: 10 },
-    schedules: [WORK],
-    ...options,
-  });
-  await app.advanceClockTo(time);
-  app.clearTrace();
-  return app;
-}
+import { createExportApp, WORK } from './createExportApp';
 
 test('logs the run and sends no command while the bridge drives', async () => {
   const app = await createExportApp('23:00');
@@ -141,71 +126,49 @@ test('restores at the readiness check a bridge schedule that another app deleted
   expect(app.getTrace().bridgeScheduleCount).toBe(bridgeScheduleCount);
 });
 
-describe('a failed export', () => {
-  test('reports a full bridge and is rolled back', async () => {
-    const app = await createExportApp('23:00', { schedules: [] });
-    app.home.bridge.schedules.addForeignSchedules(95);
+test('keeps the bridge silent when the schedule loses a tie', async () => {
+  const app = await createExportApp('23:00');
 
-    expect(await app.saveSchedule(WORK)).toBe('bridgeFull');
-    expect(app.getTrace().bridgeScheduleCount).toBe(95);
-  });
+  await app.setAlarm('06:45');
+  await app.advanceClockTo('08:00');
 
-  test.each(['Europe/London', null])('reports the bridge time zone %s', async (timeZoneId) => {
-    const app = await createExportApp('23:00', { schedules: [] });
-    app.home.bridge.schedules.setTimeZoneId(timeZoneId);
-
-    expect(await app.saveSchedule(WORK)).toBe('timeZoneMismatch');
-  });
-
-  test('is not caused by another name for the same offsets', async () => {
-    const app = await createExportApp('23:00', { schedules: [] });
-    app.home.bridge.schedules.setTimeZoneId('Europe/Amsterdam');
-
-    expect(await app.saveSchedule(WORK)).toBeNull();
-  });
-
-  test('follows when the phone moves to another time zone', async () => {
-    const app = await createExportApp('23:00');
-
-    app.phone.wallClock.setTimeZone('Europe/London');
-    await app.advanceClockBy(0);
-
-    expect((await app.getStatus()).schedules).toMatchObject([
-      { exportToBridge: false, exportFailure: 'timeZoneMismatch' },
-    ]);
-    expect(app.getTrace().bridgeScheduleCount).toBe(0);
-  });
+  expect(app.getLightChanges('bridge')).toEqual([]);
 });
 
-describe('a removal that cannot reach the bridge', () => {
-  async function createPendingRemoval() {
-    const app = await createExportApp('23:00');
-    app.setFault('hue', 'serverError');
-    await app.runCommand((engine) => engine.deleteSchedule('work'));
+test('switches off a light whose xy white is outside its colour temperature range', async () => {
+  const app = await createExportApp('07:10', {
+    lights: [
+      { id: 'bedside', minKelvin: 2700 },
+      { id: 'ceiling', type: 'color' },
+    ],
+    profile: { autoOff: true, endColor: { mode: 'kelvin', kelvin: 2000 } },
+  });
+
+  expect(app.getBrightness()).toBe('off');
+});
+
+describe("with the phone's clock 2 s ahead of the bridge's", () => {
+  async function createSkewedApp(durationMin: number) {
+    const app = await createExportApp('23:00', { profile: { autoOff: true, durationMin } });
+    app.phone.wallClock.setCurrentTime(app.clock.getCurrentTime() + 2000);
     return app;
   }
 
-  test('is shown as pending', async () => {
-    const app = await createPendingRemoval();
+  test("does not take the bridge's first command for the user's", async () => {
+    const app = await createSkewedApp(0);
 
-    expect((await app.getStatus()).exportStatuses).toEqual({ work: 'pending' });
+    await app.advanceClockTo('08:00');
+
+    expect(app.getBrightness()).toBe('off');
   });
 
-  test('is retried every 15 minutes', async () => {
-    const app = await createPendingRemoval();
+  test('keeps the auto-off of a run whose profile was edited', async () => {
+    const app = await createSkewedApp(30);
+    await app.advanceClockTo('06:30');
 
-    await app.advanceClockTo('23:40');
+    await app.updateProfile({ autoOff: false });
+    await app.advanceClockTo('08:00');
 
-    expect(app.getRequestTimes('hue')).toEqual(['23:00:00', '23:15:00', '23:30:00']);
-  });
-
-  test('completes after process death', async () => {
-    const app = await createPendingRemoval();
-    app.phone.killProcess();
-
-    app.setFault('hue', 'none');
-    await app.advanceClockBy(15 * MINUTE_MS);
-
-    expect(app.getTrace().bridgeScheduleCount).toBe(0);
+    expect(app.getBrightness()).toBe('off');
   });
 });

@@ -49,7 +49,7 @@ export class ExportScheduler {
     const { data, clock } = exportContext;
     const progress: ExportProgress = {
       statuses: Object.fromEntries(data.bridgeExports.map(({ scheduleId }) => [scheduleId, 'exported'])),
-      deadlines: listExportDeadlines(data, clock),
+      deadlines: listExportDeadlines(exportContext),
     };
     for (const { id: bridgeId } of data.connections.filter(({ source }) => source === 'hue')) {
       const desiredExports = listDesiredExports(bridgeId, exportContext);

@@ -67,7 +67,10 @@ export function advanceRuns(draft: EngineState, now: number, isAttemptRunning: I
       }
     }
     if (run.connections.every(({ stage }) => stage === 'closed')) {
-      addLightEvent(run, 'autoOffOmitted', run.lights.filter(wasChangedByUser), now);
+      const omittedLights = run.lights.filter(
+        (light) => light.status !== 'takenOver' && wasChangedByUser(light),
+      );
+      addLightEvent(run, 'autoOffOmitted', omittedLights, now);
       closeRun(draft, run, now);
     }
   }

@@ -1,5 +1,6 @@
 import { detectManualChanges } from '@/domain/autoOff';
 import { getById } from '@/domain/collections';
+import { CLOCK_SKEW_MARGIN_MS } from '@/domain/exportPlanning';
 import type { LightCommand, LightReading } from '@/domain/light';
 import { SECOND_MS } from '@/domain/localTime';
 import { listControlledLights, type OpenRun, type RunConnection } from '@/domain/openRun';
@@ -54,6 +55,8 @@ export function recordInitialReadings(
 
 export function recordManualChanges({ run, connection, startedAt }: AttemptScope, readings: Readings): void {
   connection.lastPollAt = startedAt;
+  // The bridge may not have switched the lights on yet.
+  if (connection.drivenByBridge && startedAt < run.timeline.sunriseStart + CLOCK_SKEW_MARGIN_MS) return;
   const times = { sunriseEnd: run.timeline.sunriseEnd, readAt: startedAt };
   for (const light of listControlledLights(run, connection.id)) {
     Object.assign(light, detectManualChanges(light, readings.get(light.remoteId) ?? UNLISTED_READING, times));

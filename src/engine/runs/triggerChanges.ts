@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import type { PublishedAlarm } from '@/domain/alarmSource';
 import { getAlarmKey, trackAlarm, type AlarmObservation, type TrackedAlarm } from '@/domain/alarmTracking';
 import { findById, removeById } from '@/domain/collections';
+import { listActiveExports } from '@/domain/exportPlanning';
 import { MINUTE_MS, type ClockReading } from '@/domain/localTime';
 import type { OpenRun } from '@/domain/openRun';
 import { matchesScheduleTime } from '@/domain/recurrence';
@@ -75,6 +76,18 @@ function isTriggerCurrent({ follow, schedules }: EngineState, run: OpenRun): boo
 export function cancelRunsWithChangedTrigger(draft: EngineState, now: number): void {
   for (const run of draft.openRuns) {
     if (!isTriggerCurrent(draft, run)) cancelRun(draft, run, 'triggerChanged', now);
+  }
+}
+
+/** An outdated export is replaced as soon as its run closes, which may be before the bridge has sent auto-off. */
+export function takeOverOutdatedAutoOffs(draft: EngineState, state: EngineState, clock: ClockReading): void {
+  for (const run of draft.openRuns) {
+    const schedule = state.schedules.find(({ id }) => id === run.scheduleId);
+    if (!schedule || run.timeline.autoOffAt === null) continue;
+    const activeBridgeIds = listActiveExports(schedule, state, clock).map(({ bridgeId }) => bridgeId);
+    for (const connection of run.connections) {
+      if (!activeBridgeIds.includes(connection.id)) connection.autoOffDriver = 'phone';
+    }
   }
 }
 
