@@ -37,7 +37,7 @@ test('explains a duration of zero', async () => {
 test('warns if auto-off comes before the sunrise ends', async () => {
   await renderProfileEditor({ offsetMin: 30, durationMin: 60, autoOffMin: 10 });
 
-  expect(screen.getByText('Auto-off comes 20 min before the sunrise ends, at 67 %.')).toBeOnTheScreen();
+  expect(screen.getByText('Auto-off ends the sunrise at 67 %, 20 min early.')).toBeOnTheScreen();
 });
 
 test('refuses an empty name', async () => {

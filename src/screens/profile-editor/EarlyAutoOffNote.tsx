@@ -15,7 +15,7 @@ export function EarlyAutoOffNote({ profile }: { profile: SunriseProfile }): Reac
   const { brightness } = getCurveState(profile, timeline, autoOffAt);
   return (
     <InlineNote tone="warning">
-      {`Auto-off comes ${formatDuration(sunriseEnd - autoOffAt)} before the sunrise ends, at ${formatPercent(brightness)}.`}
+      {`Auto-off ends the sunrise at ${formatPercent(brightness)}, ${formatDuration(sunriseEnd - autoOffAt)} early.`}
     </InlineNote>
   );
 }
