@@ -4,7 +4,14 @@ import { listFaults, losesResponses } from '../scenario/scenarioQueries';
 import { createInstant } from '../time';
 import { defineInvariant } from './invariant';
 import { REACTION_TIME_MS } from './reactionTime';
-import { hasDeath, isTestRestore, listLightChanges, listOpenRuns, wasStateLost } from './recordQueries';
+import {
+  getPlayedPeriod,
+  hasDeath,
+  isTestRestore,
+  listLightChanges,
+  listOpenRuns,
+  wasStateLost,
+} from './recordQueries';
 import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
 
 /** The user switched off a light that `run` had commanded. */
@@ -24,7 +31,9 @@ function listManualOffs(record: SoakRecord): ManualOff[] {
     const index = changes.indexOf(change);
     const commands = changes
       .slice(0, index)
-      .filter(({ origin, on, timestamp }) => origin !== 'user' && on && timestamp >= run.startAt);
+      .filter(
+        ({ origin, on, timestamp }) => origin !== 'user' && on && timestamp >= getPlayedPeriod(run).startAt,
+      );
     const [firstCommand, lastCommand] = [commands[0], commands.at(-1)];
     const nextOn = changes.slice(index).find(({ on }) => on);
     return firstCommand && lastCommand
@@ -55,7 +64,11 @@ export const noRelighting = defineInvariant<ManualOff>({
         (hasDeath(record, period) || listFaults(record.scenario, period).some(losesResponses))
       );
     },
-    stateLost: ({ firstCommand: { timestamp } }, record) => wasStateLost(record, createInstant(timestamp)),
+    /** The app lost its record of the first command, or of the later run. */
+    stateLost: ({ firstCommand, relighting }, record) =>
+      [firstCommand, relighting].some(
+        (command) => command && wasStateLost(record, createInstant(command.timestamp)),
+      ),
   },
   describeViolation: ({ lightId, relighting }) =>
     `lightId=${lightId} was switched on again after a manual off: origin=${relighting?.origin}`,

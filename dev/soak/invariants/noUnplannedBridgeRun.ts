@@ -1,7 +1,7 @@
 import type { LightChange } from '@dev/fake-services/fakeLight';
 
 import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
-import { breaksService, getClockSegment } from '../scenario/scenarioQueries';
+import { breaksService, getClockSegment, isClockWrong } from '../scenario/scenarioQueries';
 import { createInstant, isWithinPeriod, MINUTE_MS } from '../time';
 import { defineInvariant } from './invariant';
 import { getReactionDeadline } from './reactionTime';
@@ -35,8 +35,23 @@ export const noUnplannedBridgeRun = defineInvariant<LightChange>({
   isSatisfied: (change, { runs }) => runs.some((run) => includesCommand(run, change)),
   exemptions: {
     noTimeToDisable: ({ timestamp }, record) =>
-      listPlanChangeTimes(record).some((startAt) =>
-        isWithinPeriod(timestamp, { startAt, endAt: getReactionDeadline(record, startAt) }),
+      listPlanChangeTimes(record).some((changedAt) => {
+        const bridgeLeadMs = Math.max(-getClockSegment(record.scenario, changedAt).skewMs, 0);
+        return isWithinPeriod(timestamp, {
+          startAt: changedAt - bridgeLeadMs,
+          endAt: getReactionDeadline(record, changedAt),
+        });
+      }),
+    /** An occurrence stays enabled as a backup until a minute before it loses a clash. */
+    phoneUnavailableBeforeClash: ({ lightId, timestamp }, record) =>
+      record.runs.some(
+        ({ reason, lightIds, timeline: { runStart } }) =>
+          reason === 'clash' &&
+          lightIds.includes(lightId) &&
+          isWithinPeriod(timestamp, {
+            startAt: runStart,
+            endAt: getReactionDeadline(record, runStart - MINUTE_MS),
+          }),
       ),
     bridgeUnreachable: ({ timestamp }, record) =>
       record.scenario.faults
@@ -47,9 +62,7 @@ export const noUnplannedBridgeRun = defineInvariant<LightChange>({
             endAt: getReactionDeadline(record, endAt + EXPORT_RETRY_INTERVAL_MS),
           }),
         ),
-    /** The app cannot tell which occurrence the bridge is playing. */
-    phoneClockWrong: ({ timestamp }, { scenario }) =>
-      Math.abs(getClockSegment(scenario, timestamp).skewMs) >= MINUTE_MS,
+    phoneClockWrong: ({ timestamp }, { scenario }) => isClockWrong(scenario, timestamp),
     stateLost: ({ timestamp }, record) => wasStateLost(record, createInstant(timestamp)),
   },
   describeViolation: ({ lightId }) => `The bridge commanded lightId=${lightId} outside its runs`,

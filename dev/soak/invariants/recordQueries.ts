@@ -22,23 +22,39 @@ export function listSwitchOns(record: SoakRecord): LightChange[] {
   );
 }
 
+/** A bridge starts its run on time, even if the app logs it later. */
+export function getPlayedPeriod(run: ObservedRun): Period {
+  return hasRunEvent(run, 'drivenByBridge')
+    ? { startAt: Math.min(run.startAt, run.timeline.runStart), endAt: run.endAt }
+    : run;
+}
+
 /** Returns the started runs that were open on the light at the time of the change, oldest first. */
-export function listOpenRuns({ runs }: SoakRecord, { lightId, timestamp }: LightChange): ObservedRun[] {
+export function listOpenRuns(
+  { runs }: SoakRecord,
+  { lightId, origin, timestamp }: LightChange,
+): ObservedRun[] {
   return runs.filter(
-    (run) => run.hasStarted && run.lightIds.includes(lightId) && isWithinPeriod(timestamp, run),
+    (run) =>
+      run.hasStarted &&
+      run.lightIds.includes(lightId) &&
+      isWithinPeriod(timestamp, origin === 'app' ? run : getPlayedPeriod(run)),
   );
 }
 
-/** Returns true if `change` is a test's last command, and repeats the brightness that the light had before its first. */
+/** Returns true if `change` belongs to a test, and repeats a brightness that the light had before its first step. */
 export function isTestRestore(record: SoakRecord, change: LightChange): boolean {
   const run = listOpenRuns(record, change).at(-1);
   if (run?.trigger !== 'test' || change.origin !== 'app') return false;
   const changes = listLightChanges(record, change.lightId);
-  const firstIndex = changes.findIndex(
-    ({ origin, timestamp }) => origin === 'app' && timestamp >= run.startAt,
+  const startIndex = changes.findLastIndex(({ timestamp }) => timestamp < run.startAt);
+  const endIndex = changes.findIndex(
+    ({ origin, timestamp, transitionSec }) =>
+      origin === 'app' && timestamp > run.startAt && transitionSec > 0,
   );
-  const previous = changes[firstIndex - 1];
-  return previous?.on === true && Math.abs(previous.brightness - change.brightness) <= MAX_BRIGHTNESS_ERROR;
+  return changes
+    .slice(Math.max(startIndex, 0), endIndex === -1 ? changes.indexOf(change) : endIndex)
+    .some(({ on, brightness }) => on && Math.abs(brightness - change.brightness) <= MAX_BRIGHTNESS_ERROR);
 }
 
 export function hasRunEvent(run: ObservedRun, type: RunEvent['type']): boolean {

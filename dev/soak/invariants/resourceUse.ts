@@ -1,6 +1,6 @@
 import { WRITE_FAILURE_MESSAGE } from '../replay/ioFaults';
 import type { SoakRecord } from '../replay/soakRecord';
-import { listClockSegments } from '../scenario/scenarioQueries';
+import { hasEvent, listClockSegments } from '../scenario/scenarioQueries';
 import { createInstant, MINUTE_MS, SECOND_MS, type Period } from '../time';
 import { defineInvariant } from './invariant';
 import { hasDeath, wasStateLost } from './recordQueries';
@@ -58,6 +58,9 @@ export const hueRateLimit = defineInvariant({
     }),
   isSatisfied: ({ timestamp, firstSentAt }) => timestamp - firstSentAt >= SECOND_MS,
   exemptions: {
+    /** The app measures the second on the phone's clock. */
+    clockSet: ({ timestamp, firstSentAt }, { scenario }) =>
+      hasEvent(scenario, ['shiftClock'], { startAt: firstSentAt, endAt: timestamp }),
     /** A new process cannot know what the previous one sent in its last second. */
     processRestarted: ({ timestamp, firstSentAt }, record) =>
       hasDeath(record, { startAt: firstSentAt, endAt: timestamp }),

@@ -1,13 +1,14 @@
 import type { CancelReason } from '@/domain/runLog';
 import type { LightChange } from '@dev/fake-services/fakeLight';
 
-import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
+import type { ObservedRun } from '../replay/soakRecord';
 import { breaksService, hasEvent, listFaults, wasLightUnreachable } from '../scenario/scenarioQueries';
 import type { SoakEvent, SoakLight } from '../scenario/soakScenario';
 import { isWithinPeriod, MINUTE_MS, SECOND_MS } from '../time';
 import type { Exemptions } from './invariant';
 import { getForcedDelayMs } from './reactionTime';
 import {
+  getPlayedPeriod,
   getRunEnd,
   isDrivenByBridge,
   hasRunEvent,
@@ -56,12 +57,12 @@ export const WAKE_EXEMPTIONS: Exemptions<WakeCase> = {
   /** A light that the run has not commanded yet must still come on, if a step remains before the wake time. */
   switchedOffByUser({ run, changes, timestamp }) {
     const switchOff = changes[changes.findLastIndex((change) => change.on) + 1];
-    if (!run || switchOff?.origin !== 'user' || switchOff.timestamp < run.startAt) return false;
+    if (!run || switchOff?.origin !== 'user') return false;
+    const { startAt } = getPlayedPeriod(run);
+    if (switchOff.timestamp < startAt) return false;
     const lastStepAt =
       timestamp + Math.min(run.timeline.sunriseEnd - run.timeline.alarmAt, 0) - STEP_INTERVAL_MS;
-    const wasCommanded = changes.some(
-      (change) => change.origin !== 'user' && change.timestamp >= run.startAt,
-    );
+    const wasCommanded = changes.some((change) => change.origin !== 'user' && change.timestamp >= startAt);
     return wasCommanded || switchOff.timestamp >= lastStepAt;
   },
 

@@ -21,12 +21,13 @@ function formatFields(fields: object, formatTime: FormatTime): string {
 
 /** Leaves out the middle of each uninterrupted series of steps. */
 function listNotableChanges(record: SoakRecord): LightChange[] {
-  const isStep = (change?: LightChange): boolean => change?.origin === 'app' && change.on;
+  const isSameSeries = (change: LightChange, other?: LightChange): boolean =>
+    other?.origin === 'app' && other.on === change.on;
   const innerSteps = new Set(
     record.scenario.lights.flatMap(({ id }) =>
       listLightChanges(record, id).filter(
         (change, index, changes) =>
-          [-2, -1, 0, 1].every((offset) => isStep(changes[index + offset])) &&
+          [-2, -1, 0, 1].every((offset) => isSameSeries(change, changes[index + offset])) &&
           change.timestamp - (changes[index - 1]?.timestamp ?? 0) < MINUTE_MS,
       ),
     ),

@@ -1,4 +1,4 @@
-import { hasOverlap, isWithinPeriod, type Period } from '../time';
+import { hasOverlap, isWithinPeriod, MINUTE_MS, type Period } from '../time';
 import type { Fault, SoakEvent, SoakLight, SoakScenario } from './soakScenario';
 
 /** A period in which neither the phone's clock nor its time zone is set. */
@@ -26,6 +26,11 @@ export function getClockSegment(scenario: SoakScenario, timestamp: number): Cloc
   const segment = listClockSegments(scenario).findLast(({ startAt }) => startAt <= timestamp);
   if (!segment) throw new RangeError(`timestamp precedes the scenario: timestamp=${timestamp}`);
   return segment;
+}
+
+/** Returns true if the phone's clock is so far from the bridge's that the app misjudges what the bridge is playing. */
+export function isClockWrong(scenario: SoakScenario, timestamp: number): boolean {
+  return Math.abs(getClockSegment(scenario, timestamp).skewMs) >= MINUTE_MS;
 }
 
 /** Returns the lights that a run on `targetIds` must drive. */
