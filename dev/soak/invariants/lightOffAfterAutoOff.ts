@@ -4,7 +4,9 @@ import { defineInvariant } from './invariant';
 import { REACTION_TIME_MS } from './reactionTime';
 import { getPlayedPeriod, isDrivenByBridge, hasRunEvent, listLightChanges } from './recordQueries';
 import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
-import { breaksService, isClockWrong,,
+import {
+  breaksService,
+  isClockWrong,
   listFaults,
   listTargetLights,
   wasLightUnreachable,
@@ -50,8 +52,11 @@ export const lightOffAfterAutoOff = defineInvariant<AutoOffCase>({
         .slice(runs.indexOf(run) + 1)
         .some((later) => later.hasStarted && later.lightIds.includes(light.id) && later.startAt <= timestamp),
     turnedOnByUser: ({ run, changes }) =>
-      changes.some(({ origin, on, timestamp }) => origin === 'user' && on && timestamp >= getPlayedPeriod(run).startAt),
-    phoneClockWrong: ({ run, light }, { scenario }) => isDrivenByBridge(run, light) && isClockWrong(scenario, run.endAt),
+      changes.some(
+        ({ origin, on, timestamp }) => origin === 'user' && on && timestamp >= getPlayedPeriod(run).startAt,
+      ),
+    phoneClockWrong: ({ run, light }, { scenario }) =>
+      isDrivenByBridge(run, light) && isClockWrong(scenario, run.endAt),
     loggedOverdue: ({ run }) => hasRunEvent(run, 'finalCommandOverdue'),
     loggedFailure: ({ run, light }, { scenario }) =>
       run.state === 'failed' && listFaults(scenario, run).some((fault) => breaksService(fault, light.source)),
@@ -61,7 +66,9 @@ export const lightOffAfterAutoOff = defineInvariant<AutoOffCase>({
     missedLastStep: ({ run, light }, { scenario }) =>
       light.source === 'hue' &&
       hasRunEvent(run, 'autoOffOmitted') &&
-      wasLightUnreachable(scenario, light.id, { startAt: getPlayedPeriod(run).startAt, endAt: run.timeline.sunriseEnd + REACTION_TIME_MS,
+      wasLightUnreachable(scenario, light.id, {
+        startAt: getPlayedPeriod(run).startAt,
+        endAt: run.timeline.sunriseEnd + REACTION_TIME_MS,
       }),
   },
   describeViolation: ({ light, run }) => `lightId=${light.id} is on after auto-off: state=${run.state}`,
