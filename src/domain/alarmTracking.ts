@@ -14,6 +14,8 @@ export interface TrackedAlarm {
 }
 
 interface PendingAlarm extends TrackedAlarm {
+  /** Differs from `publishedAt` after a clock app that publishes early has published the real time. */
+  lastPublishedAt: number;
   sourcePackage: string | null;
   /** A snooze or backup alarm of the fired alarm. */
   isFollowUp: boolean;
@@ -57,15 +59,18 @@ function roundToMinute(timestamp: number): number {
   return Math.round(timestamp / MINUTE_MS) * MINUTE_MS;
 }
 
-function classifyChange(pending: PendingAlarm, observation: AlarmObservation): 'kept' | 'fired' | 'removed' {
+function classifyChange(
+  pending: PendingAlarm,
+  observation: AlarmObservation,
+): 'kept' | 'republished' | 'fired' | 'removed' {
   const { published, follow, clock } = observation;
   if (isIgnoredSource(pending.sourcePackage, follow.ignoredPackages)) return 'removed';
 
   if (published && roundToMinute(published.triggerAt) <= pending.alarmAt) {
-    const isUnchanged = roundToMinute(published.triggerAt) === pending.publishedAt;
+    const isUnchanged = roundToMinute(published.triggerAt) === pending.lastPublishedAt;
     const isMasked = isIgnoredSource(published.sourcePackage, follow.ignoredPackages);
-    const isRepublished = clock.now >= pending.publishedAt - FIRING_TOLERANCE_MS;
-    if (isUnchanged || isMasked || isRepublished) return 'kept';
+    if (isUnchanged || isMasked) return 'kept';
+    if (clock.now >= pending.publishedAt - FIRING_TOLERANCE_MS) return 'republished';
   }
   return clock.now >= pending.alarmAt - FIRING_TOLERANCE_MS ? 'fired' : 'removed';
 }
@@ -80,7 +85,10 @@ function acceptAlarm({ published, follow }: AlarmObservation, fired: FiredAlarm 
   const publishedAt = roundToMinute(published.triggerAt);
   const isFollowUp = fired !== null && publishedAt <= fired.lastFiredAt + FOLLOW_UP_WINDOW_MS;
   const { sourcePackage } = published;
-  return applyCorrection({ publishedAt, alarmAt: publishedAt, sourcePackage, isFollowUp }, follow);
+  return applyCorrection(
+    { publishedAt, lastPublishedAt: publishedAt, alarmAt: publishedAt, sourcePackage, isFollowUp },
+    follow,
+  );
 }
 
 /** A fired alarm lies in the future only after the clock was set back, and then it will fire again. */
@@ -111,6 +119,10 @@ export function trackAlarm(
   if (pending && change === 'kept') {
     const corrected = observation.hasStartedRun ? pending : applyCorrection(pending, observation.follow);
     return { tracking: { pending: corrected, fired }, removedAlarm: null };
+  }
+  if (pending && observation.published && change === 'republished') {
+    const lastPublishedAt = roundToMinute(observation.published.triggerAt);
+    return { tracking: { pending: { ...pending, lastPublishedAt }, fired }, removedAlarm: null };
   }
   if (pending && change === 'fired') fired = recordFiring(pending, fired, observation);
   return {

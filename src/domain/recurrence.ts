@@ -15,8 +15,8 @@ export interface OccurrenceRecord {
   id: string;
   runId: string;
   alarmAt: number;
-  /** `elapsed`: it was over when the app first saw it, so it was missed or played by a bridge alone. */
-  outcome: 'started' | 'skipped' | 'clash' | 'elapsed';
+  /** `missed` and `playedByBridge` occurrences were over when the app first saw them. */
+  outcome: 'started' | 'skipped' | 'clash' | 'missed' | 'playedByBridge';
 }
 
 /** Returns the occurrences of the 7 local days that begin `firstDayOffset` days from today. */

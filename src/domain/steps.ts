@@ -64,7 +64,7 @@ export function needsReading({ status }: RunLight): boolean {
 /** A light that is read as off stays `unread`, so that it is read again if its first command is interrupted. */
 export function getStatusAfterReading(run: OpenRun, light: RunLight, reading: LightReading): RunLightStatus {
   if (run.trigger === 'test') return 'assumedOff';
-  if (!reading.reachable) return light.status === 'unconfirmed' ? 'unconfirmed' : 'unread';
+  if (!reading.reachable) return light.status;
   return reading.on ? 'alreadyOn' : 'unread';
 }
 

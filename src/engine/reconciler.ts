@@ -18,13 +18,13 @@ import type { StateChange } from './engineState';
 import { publishStatus, selectStoredStatus } from './engineStatus';
 import { NotificationPublisher } from './notificationPublisher';
 import { advanceRuns } from './runs/advanceRuns';
+import { discardFutureRecords } from './runs/futureRecords';
 import { getAttemptKey, startDueAttempts } from './runs/startAttempts';
 import { startDueRuns } from './runs/startRuns';
 import {
   applyAlarmObservation,
   applyFollowUp,
   cancelRunsWithChangedTrigger,
-  discardFutureRecords,
   observeAlarm,
   takeOverOutdatedAutoOffs,
 } from './runs/triggerChanges';
@@ -107,7 +107,7 @@ export class Reconciler {
       advanceRuns(draft, now, (run, connection) => tasks.isRunning(getAttemptKey(run, connection)));
     };
     store.updateState((draft) => {
-      discardFutureRecords(draft, store.state, now);
+      discardFutureRecords(draft, store.state, clock);
       applyAlarmObservation(draft, observeAlarm(store.state, published, clock));
       cancelRunsWithChangedTrigger(draft, now);
       takeOverOutdatedAutoOffs(draft, store.state, clock);

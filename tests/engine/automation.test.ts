@@ -74,6 +74,17 @@ test('stops a run on the cancel intent from a dead process', async () => {
   expect(await app.getRuns()).toMatchObject([{ reason: 'stopped' }]);
 });
 
+test('stops an overdue run on the cancel intent', async () => {
+  const app = await createTestApp();
+  app.phone.exactAlarms.deliveryDelayMs = 5 * MINUTE_MS;
+  await app.setAlarm('07:00');
+  await app.advanceClockTo('06:32');
+
+  await app.sendIntent(INTENT_ACTIONS.cancel);
+
+  expect(await app.getRuns()).toMatchObject([{ reason: 'stopped' }]);
+});
+
 test('skips the next run on the skip intent', async () => {
   const app = await createAlarmApp('23:00');
 

@@ -147,6 +147,17 @@ test('switches off a light whose xy white is outside its colour temperature rang
   expect(app.getBrightness()).toBe('off');
 });
 
+test('leaves to the bridge a schedule that was exported while the clock was ahead', async () => {
+  const app = await createExportApp('23:00', { schedules: [] });
+  app.phone.wallClock.setCurrentTime(Date.parse('2027-01-12T23:00+01:00'));
+  await app.saveSchedule(WORK);
+
+  app.phone.wallClock.setCurrentTime(app.clock.getCurrentTime());
+  await app.advanceClockTo('08:00');
+
+  expect(app.getLightChanges()).toEqual([]);
+});
+
 describe("with the phone's clock 2 s ahead of the bridge's", () => {
   async function createSkewedApp(durationMin: number) {
     const app = await createExportApp('23:00', { profile: { autoOff: true, durationMin } });

@@ -122,6 +122,18 @@ test('does not correct twice an early alarm that is outside active hours', async
   expect(await app.getRuns()).toEqual([]);
 });
 
+test('keeps a republished alarm when the clock is set back', async () => {
+  const app = await createTestApp({ follow: { alarmCorrectionMin: 5 } });
+  await app.setAlarm('06:55');
+  await app.advanceClockTo('06:54:59');
+  await app.setAlarm('07:00');
+
+  app.phone.wallClock.setCurrentTime(app.clock.getCurrentTime() - 600_000);
+  await app.advanceClockTo('08:00');
+
+  expect(await app.getRuns()).toMatchObject([{ state: 'done' }]);
+});
+
 test('cancels the run when following is switched off', async () => {
   const app = await createAlarmApp('06:40');
 

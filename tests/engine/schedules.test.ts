@@ -71,6 +71,17 @@ test('runs a schedule that was saved while the clock was ahead', async () => {
   expect(app.getBrightness()).toBe(100);
 });
 
+test('runs a missed occurrence that is ahead again after a move to the west', async () => {
+  const app = await createScheduleApp('23:00');
+  app.phone.wallClock.setTimeZone('Pacific/Auckland');
+  await app.advanceClockBy(0);
+
+  app.phone.wallClock.setTimeZone('Europe/Berlin');
+  await app.advanceClockTo('06:45');
+
+  expect(app.getBrightness()).toBe(100);
+});
+
 test('logs each occurrence that passed while the phone was off', async () => {
   const app = await createScheduleApp('23:00');
 

@@ -90,6 +90,20 @@ describe('a light that is on at 60 % before the run', () => {
     expect(app.getBrightness()).toBe(34);
   });
 
+  test('is not dimmed after it was briefly unreachable', async () => {
+    const app = await createAppWithLightOn();
+    const light = app.home.getLight('bedside');
+    await app.advanceClockTo('06:35:10');
+    light.reachable = false;
+    app.phone.ioInterceptor = (call, phase) => {
+      if (call.kind === 'network' && phase === 'after') light.reachable = true;
+    };
+
+    await app.advanceClockTo('06:40');
+
+    expect(app.getBrightness()).toBe(60);
+  });
+
   test('is taken at once by a profile that dims', async () => {
     const app = await createAppWithLightOn({ startBri: 40, endBri: 10 });
 

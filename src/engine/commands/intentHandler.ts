@@ -30,6 +30,8 @@ export class IntentHandler {
 
   async handleIntent({ action, extras }: IncomingIntent): Promise<void> {
     if (!this.context.store.state.settings.intentsEnabled) return this.rejectIntent('intentsEnabled=false');
+    // A late wake-up may have left a run overdue, and the intent must see it as started.
+    await this.context.reconcileRuns();
     switch (action) {
       case INTENT_ACTIONS.start:
         return this.handleStart(extras[DURATION_EXTRA]);
@@ -50,7 +52,6 @@ export class IntentHandler {
       );
     }
     if (this.continuesBurst('start')) return;
-    await this.context.reconcileRuns();
     await this.startIntentRun(duration.data);
   }
 

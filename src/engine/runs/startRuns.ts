@@ -80,13 +80,13 @@ function decideDueRun(
   if (dueRun.drivingBridgeIds.length > 0) {
     // The bridge played it while the phone was off. Events would now start automations hours late.
     addToHistory(draft, splitOpenRun(createOpenRun(dueRun, draft.connections, options)).log, now);
-    return 'elapsed';
+    return 'playedByBridge';
   }
   const run = createRunLog(id, dueRun);
   addRunEvent(run, { type: 'missed' }, now);
   markFailed(draft, run, 'missed');
   addToHistory(draft, run, now);
-  return 'elapsed';
+  return 'missed';
 }
 
 /** Starts each run that is due, or logs why it does not start. */

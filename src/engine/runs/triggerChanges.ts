@@ -90,16 +90,3 @@ export function takeOverOutdatedAutoOffs(draft: EngineState, state: EngineState,
     }
   }
 }
-
-/** Removes what a clock that was ahead has left behind, because it would suppress runs that have not happened. */
-export function discardFutureRecords(draft: EngineState, state: EngineState, now: number): void {
-  for (const [index, schedule] of state.schedules.entries()) {
-    if (schedule.savedAt > now) draft.schedules[index] = { ...schedule, savedAt: now };
-  }
-  for (const { id, runId, outcome, alarmAt } of state.occurrences) {
-    if (outcome !== 'elapsed' || alarmAt <= now) continue;
-    draft.occurrences = removeById(draft.occurrences, id);
-    draft.deletedRunIds.push(runId);
-    if (draft.lastFailedRun?.id === runId) draft.lastFailedRun = null;
-  }
-}

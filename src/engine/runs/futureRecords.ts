@@ -1,0 +1,36 @@
+import { removeById } from '@/domain/collections';
+import { DAY_MS, type ClockReading } from '@/domain/localTime';
+import { listWeekOccurrences, type OccurrenceRecord } from '@/domain/recurrence';
+import type { CustomSchedule } from '@/domain/schedule';
+
+import type { EngineState } from '../engineState';
+
+/** Exceeds the largest difference between two time zones. */
+const MAX_ZONE_SHIFT_MS = 2 * DAY_MS;
+
+function isPremature(record: OccurrenceRecord, schedules: CustomSchedule[], clock: ClockReading): boolean {
+  const { outcome, alarmAt } = record;
+  if (alarmAt > clock.now) return outcome === 'missed' || outcome === 'playedByBridge';
+  if (outcome !== 'missed' || alarmAt < clock.now - MAX_ZONE_SHIFT_MS) return false;
+  // After a move to the west, the same local time may still be ahead.
+  return schedules
+    .flatMap((schedule) => listWeekOccurrences(schedule, 0, clock))
+    .some((occurrence) => occurrence.key === record.id && occurrence.alarmAt > clock.now);
+}
+
+/** Removes what a clock that was ahead has left behind, because it would suppress runs that have not happened. */
+export function discardFutureRecords(draft: EngineState, state: EngineState, clock: ClockReading): void {
+  const { now } = clock;
+  for (const [index, schedule] of state.schedules.entries()) {
+    if (schedule.savedAt > now) draft.schedules[index] = { ...schedule, savedAt: now };
+  }
+  for (const record of draft.bridgeExports) {
+    if (record.syncedAt !== null && record.syncedAt > now) record.syncedAt = now;
+  }
+  for (const record of state.occurrences) {
+    if (!isPremature(record, state.schedules, clock)) continue;
+    draft.occurrences = removeById(draft.occurrences, record.id);
+    draft.deletedRunIds.push(record.runId);
+    if (draft.lastFailedRun?.id === record.runId) draft.lastFailedRun = null;
+  }
+}
