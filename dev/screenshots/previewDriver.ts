@@ -10,7 +10,7 @@ const LONG_NAME_SUFFIX = ' in the upstairs guest room by the window';
 export interface ScreenshotState {
   /** The file name, which starts with the name of its area: `home-waiting`. */
   name: string;
-  /** Must start with `resetApp` or `loadDemoHome`. */
+  /** Must start with `resetApp`. */
   prepareState: (driver: PreviewDriver) => Promise<unknown>;
 }
 
@@ -40,12 +40,6 @@ export class PreviewDriver {
         schedules: this.adaptNames(setup.schedules),
       },
     });
-    await this.applyClockFormat();
-  }
-
-  /** The demo home has a history, and keeps its short names in every variant. */
-  async loadDemoHome(): Promise<void> {
-    await this.page.evaluate(() => window.foredawnDev.loadDemoHome());
     await this.applyClockFormat();
   }
 

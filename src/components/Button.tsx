@@ -14,7 +14,7 @@ const VARIANT_COLORS = {
   danger: { background: 'dangerSurface', label: 'danger' },
 } as const;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;

@@ -1,28 +1,35 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { typography } from '@/constants/theme';
+import { type ColorName, spacing } from '@/constants/theme';
 import { splitClockTime } from '@/hooks/timeFormat';
 
-import { AppText, type AppTextProps } from './AppText';
+import { AppText } from './AppText';
 
-interface TimeTextProps extends Omit<AppTextProps, 'children'> {
+interface TimeTextProps {
   /** A formatted time, such as `06:30` or `6:30 AM`. */
   time: string;
   variant: 'hero' | 'cardTime';
+  color?: ColorName;
 }
 
 /** A large time, with AM or PM in smaller type so that it fits a narrow screen. */
-export function TimeText({ time, ...textProps }: TimeTextProps): ReactNode {
+export function TimeText({ time, variant, color }: TimeTextProps): ReactNode {
   const [digits, dayPeriod] = splitClockTime(time);
   return (
-    <AppText numberOfLines={1} {...textProps}>
-      {digits}
-      {dayPeriod !== undefined && <Text style={styles.dayPeriod}>{` ${dayPeriod}`}</Text>}
-    </AppText>
+    <View style={styles.time}>
+      <AppText variant={variant} color={color}>
+        {digits}
+      </AppText>
+      {dayPeriod !== undefined && (
+        <AppText variant="heading" color={color}>
+          {dayPeriod}
+        </AppText>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dayPeriod: { fontSize: typography.heading.fontSize, fontWeight: '500', letterSpacing: 0 },
+  time: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
 });

@@ -45,7 +45,7 @@ export const skyColors = {
   predawn: { gradient: ['#0B0E25', '#1D1A42', '#64295A'], glow: '#D96A35' },
   twilight: { gradient: ['#07123A', '#0E2A6E', '#1646A0'], glow: '#5AA9FF' },
   sunrise: { gradient: ['#261B45', '#6E2B4B', '#C4452A'], glow: '#FF9A3C' },
-  daylight: { gradient: ['#27508F', '#77547F', '#C2502C'], glow: '#FFC56B' },
+  daylight: { gradient: ['#27508F', '#714A7C', '#C2451F'], glow: '#FFC05C' },
 } as const;
 
 export const landscapeColors = {
@@ -96,7 +96,7 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const radii = { sm: 4, md: 12, lg: 20, pill: 999 } as const;
+export const radii = { md: 12, lg: 20, pill: 999 } as const;
 
 export const sizes = { touchTarget: 48, button: 52, icon: 24, smallIcon: 18 } as const;
 

@@ -10,6 +10,12 @@ test('formats a time with the injected UTC offset', () => {
   expect(timeFormat.formatTime(MONDAY_EVENING)).toBe('22:41');
 });
 
+test('keeps PM on the line of its time', () => {
+  expect(createTimeFormat({ ...OPTIONS, uses24HourClock: false }).formatTime(MONDAY_EVENING)).toBe(
+    '10:41\u00A0PM',
+  );
+});
+
 test.each([
   [-DAY_MS, 'yesterday', 'yesterday'],
   [HOUR_MS, 'today', 'today'],

@@ -11,6 +11,7 @@ import {
 
 import { formatCount } from './textFormat';
 
+const NO_BREAK_SPACE = '\u00A0';
 const DAYS_PER_WEEK = 7;
 const FIRST_SUNDAY_EPOCH_DAY = 3;
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
@@ -81,11 +82,12 @@ export function createTimeFormat({
     (_, index) => (firstWeekday + index) % DAYS_PER_WEEK,
   );
   const getEpochDay = (timestamp: number): number => getLocalTime(timestamp, getUtcOffsetMs).epochDay;
+  const formatMinuteOfDay = (minuteOfDay: number): string =>
+    formatClockTime(minuteOfDay, uses24HourClock).replace(' ', NO_BREAK_SPACE);
   return {
     orderedWeekdays,
-    formatTime: (timestamp) =>
-      formatClockTime(getLocalTime(timestamp, getUtcOffsetMs).minuteOfDay, uses24HourClock),
-    formatTimeOfDay: (time) => formatClockTime(parseTimeOfDay(time), uses24HourClock),
+    formatTime: (timestamp) => formatMinuteOfDay(getLocalTime(timestamp, getUtcOffsetMs).minuteOfDay),
+    formatTimeOfDay: (time) => formatMinuteOfDay(parseTimeOfDay(time)),
     formatDay: (timestamp, now, style = 'short') =>
       formatRelativeDay(getEpochDay(timestamp), getEpochDay(now), style, ''),
     formatDayPhrase: (timestamp, now) =>

@@ -81,3 +81,13 @@ test('renders no step of a sunrise while another tab is open', async () => {
   await app.openTab('Home');
   expect(screen.getByText('60 %')).toBeOnTheScreen();
 });
+
+test('reaches the events of the last run in two presses', async () => {
+  const app = await renderHome();
+  await app.reopenAppAt('08:00');
+
+  await app.pressButton('Sunrise history');
+  await app.pressButton(/^Phone alarm/);
+
+  expect(screen.getByText('Sunrise started')).toBeOnTheScreen();
+});

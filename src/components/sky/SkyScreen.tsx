@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   sky: { overflow: 'hidden' },
   gradient: { flex: 1, justifyContent: 'flex-end' },
-  horizonGlow: { position: 'absolute', top: '-60%', bottom: 0, left: 0, right: 0 },
+  horizonGlow: { position: 'absolute', top: '-45%', bottom: 0, left: 0, right: 0 },
   skyContent: { flexGrow: 1, paddingHorizontal: spacing.lg },
   body: { paddingTop: spacing.sm },
 });

@@ -3,7 +3,7 @@ import type { skyColors } from '@/constants/theme';
 /** `progress` is the height of the sun, from 0 to 1. */
 export type SkyState = { phase: 'night' | 'twilight' } | { phase: 'sunrise'; progress: number };
 
-export interface SkyLayer {
+interface SkyLayer {
   name: keyof typeof skyColors;
   opacity: number;
 }

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
   filledSegment: { backgroundColor: colors.accent },
   spacer: { flexGrow: 1, maxHeight: spacing.xxl, marginBottom: -spacing.sm },
   texts: { gap: spacing.sm, paddingHorizontal: spacing.sm },
-  title: { maxWidth: 280 },
+  title: { maxWidth: 280, marginBottom: spacing.xs },
 });

@@ -27,7 +27,7 @@ function describeConnectionFailure(
   if (!connection) return { key, message: `${cause} Check your lights.`, action: OPEN_LIGHTS_ACTION };
   const advice = {
     ok: 'It is connected again now.',
-    unreachable: 'Check its power and your Wi-Fi.',
+    unreachable: 'Check its power and your network.',
     offline: 'Check your internet connection.',
   }[connection.status];
   return { key, message: `${cause} ${advice}`, action: OPEN_LIGHTS_ACTION };

@@ -81,7 +81,7 @@ function getUnreachableLightsBanner(input: HomeInput): BannerContent | null {
     color: 'warning',
     icon: 'bulb-outline',
     title: `${formatNames(lights.map((light) => light.name))} ${lights.length === 1 ? "isn't" : "aren't"} responding`,
-    message: 'Check that the wall switch is on',
+    message: 'Is the wall switch on?',
     action: OPEN_LIGHTS_ACTION,
   };
 }
