@@ -62,7 +62,7 @@ function getConnectionBanner(connection: Connection, isOnline: boolean): BannerC
     };
   }
   if (status === 'ok' || (status === 'offline' && !isOnline)) return null;
-  const message = source === 'hue' ? 'Check its power and your Wi-Fi' : "The LIFX cloud isn't answering";
+  const message = source === 'hue' ? 'Check its power and your network' : "The LIFX cloud isn't answering";
   return {
     key,
     color: 'danger',
