@@ -54,5 +54,8 @@ export interface BridgeExport extends DesiredExport {
 
 export type ExportFailure = 'unreachable' | 'unauthorized' | 'bridgeFull' | 'timeZoneMismatch' | 'rejected';
 
-/** `pending`: a removal, disable or enable could not reach the bridge and is retried every 15 minutes. */
-export type ExportStatus = 'exporting' | 'exported' | 'pending';
+/**
+ * `paused`: the bridge schedules are disabled. `pending`: a removal, disable or enable could not reach the bridge and
+ * is retried every 15 minutes.
+ */
+export type ExportStatus = 'exporting' | 'exported' | 'paused' | 'pending';

@@ -44,6 +44,8 @@ export type LightEventType =
   /** The lights were on, so they join the curve when it reaches their brightness. */
   | 'alreadyOn'
   | 'notResponding'
+  /** A bridge played the run while the phone, which these lights need, was off. */
+  | 'notPlayed'
   /** A later run took the lights. */
   | 'takenOver'
   /** The user turned the lights on or changed them after the sunrise. */

@@ -23,6 +23,25 @@ test('drives the LIFX lights of an exported schedule from the phone', async () =
   expect([app.getBrightness('bedside'), app.getBrightness('floor')]).toEqual([100, 100]);
 });
 
+test('logs the LIFX lights that stayed off while the phone was off', async () => {
+  const app = await createExportApp('23:00', { schedules: [{ ...WORK, targetIds: ['bedside', 'floor'] }] });
+
+  await app.powerOffUntil('12:00');
+
+  expect((await app.getRuns())[0]?.events.at(-1)).toMatchObject({
+    type: 'notPlayed',
+    lightNames: ['Floor lamp'],
+  });
+});
+
+test('reports the export of a skipped occurrence as paused', async () => {
+  const app = await createExportApp('23:00');
+
+  await app.runCommand((engine) => engine.skipNextRun());
+
+  expect((await app.getStatus()).exportStatuses).toEqual({ work: 'paused' });
+});
+
 test('starts on the day before a wake time after midnight', async () => {
   const app = await createExportApp('23:00', { schedules: [{ ...WORK, time: '00:10', weekdays: [2] }] });
 

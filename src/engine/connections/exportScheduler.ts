@@ -48,7 +48,12 @@ export class ExportScheduler {
   startDueSyncs(exportContext: ExportContext): ExportProgress {
     const { data, clock } = exportContext;
     const progress: ExportProgress = {
-      statuses: Object.fromEntries(data.bridgeExports.map(({ scheduleId }) => [scheduleId, 'exported'])),
+      statuses: Object.fromEntries(
+        data.bridgeExports.map(({ scheduleId, mode }) => [
+          scheduleId,
+          mode === 'disabled' ? 'paused' : 'exported',
+        ]),
+      ),
       deadlines: listExportDeadlines(exportContext),
     };
     for (const { id: bridgeId } of data.connections.filter(({ source }) => source === 'hue')) {

@@ -63,6 +63,14 @@ export function recordOccurrence(
   if (draft.occurrences.length > MAX_OCCURRENCE_RECORDS) draft.occurrences.shift();
 }
 
+/** Logs a run that passed while the phone was off. Its events are not sent: they would start automations hours late. */
+function logPlayedByBridge(draft: EngineState, request: RunRequest, options: RunOptions): void {
+  const run = createOpenRun(request, draft.connections, options);
+  const phoneLights = run.lights.filter(({ parentId }) => !request.drivingBridgeIds.includes(parentId));
+  addLightEvent(run, 'notPlayed', phoneLights, run.startedAt);
+  addToHistory(draft, splitOpenRun(run).log, options.now);
+}
+
 function decideDueRun(
   draft: EngineState,
   dueRun: UpcomingRun,
@@ -78,8 +86,7 @@ function decideDueRun(
     return 'started';
   }
   if (dueRun.drivingBridgeIds.length > 0) {
-    // The bridge played it while the phone was off. Events would now start automations hours late.
-    addToHistory(draft, splitOpenRun(createOpenRun(dueRun, draft.connections, options)).log, now);
+    logPlayedByBridge(draft, dueRun, options);
     return 'playedByBridge';
   }
   const run = createRunLog(id, dueRun);

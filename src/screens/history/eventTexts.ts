@@ -22,6 +22,7 @@ export const EVENT_LABELS: Record<RunEvent['type'], { title: string; color: Colo
   twilightSkipped: { title: 'Twilight skipped', color: 'textSecondary' },
   alreadyOn: { title: 'Already on', color: 'textSecondary' },
   notResponding: { title: 'Not responding', color: 'warning' },
+  notPlayed: { title: 'Stayed off without your phone', color: 'warning' },
   takenOver: { title: 'Another sunrise took over', color: 'textSecondary' },
   autoOffOmitted: { title: 'Left on for you', color: 'textSecondary' },
   switchedOff: { title: 'Switched off', color: 'textSecondary' },

@@ -10,6 +10,11 @@ interface RunOutcome extends Explanation {
 }
 
 function describeCompletion(run: RunLog): RunOutcome {
+  const unplayedNames = formatEventSubjects(run, 'notPlayed');
+  if (unplayedNames !== '') {
+    const cause = 'The bridge played its own lights. The others need your phone, which was off or asleep.';
+    return { icon: 'warning-outline', color: 'warning', summary: `${unplayedNames} stayed off`, cause };
+  }
   const unresponsiveNames = formatEventSubjects(run, 'notResponding');
   if (unresponsiveNames === '') {
     const cause =

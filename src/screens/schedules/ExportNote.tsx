@@ -20,9 +20,12 @@ function getNoteProps(schedule: CustomSchedule, status: ExportStatus | undefined
         children: `${schedule.exportToBridge ? 'Bridge update' : 'Removal from the bridge'} pending. Foredawn tries again every 15 minutes.`,
       };
     case 'exported':
-      return schedule.enabled
-        ? { tone: 'success', children: 'On the bridge, runs without your phone' }
-        : { icon: 'pause-circle-outline', children: 'Paused on the bridge' };
+      return { tone: 'success', children: 'On the bridge, runs without your phone' };
+    case 'paused':
+      return {
+        icon: 'pause-circle-outline',
+        children: schedule.enabled ? 'Paused on the bridge for one sunrise' : 'Paused on the bridge',
+      };
     default:
       return null;
   }
