@@ -2,16 +2,23 @@ import type { LightChange } from '@dev/fake-services/fakeLight';
 
 import { defineInvariant } from './invariant';
 import { REACTION_TIME_MS } from './reactionTime';
-import { getPlayedPeriod, isDrivenByBridge, hasRunEvent, listLightChanges } from './recordQueries';
+import {
+  wasPlayedByBridgeAlone,
+  getPlayedPeriod,
+  isDrivenByBridge,
+  hasRunEvent,
+  listLightChanges,
+} from './recordQueries';
 import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
 import {
   breaksService,
   isClockWrong,
+  hasEvent,
   listFaults,
   listTargetLights,
   wasLightUnreachable,
 } from '../scenario/scenarioQueries';
-import type { SoakLight } from '../scenario/soakScenario';
+import { SCHEDULE_EDIT_TYPES, type SoakLight } from '../scenario/soakScenario';
 
 interface AutoOffCase {
   timestamp: number;
@@ -36,7 +43,10 @@ function listAutoOffCases(record: SoakRecord): AutoOffCase[] {
       hasRunEvent(run, 'drivenByBridge') ? Math.max(run.endAt, autoOffAt) : run.endAt,
       record.scenario.endAt,
     );
-    return listTargetLights(record.scenario, run.lightIds).map((light) => {
+    const lights = listTargetLights(record.scenario, run.lightIds).filter(
+      ({ source }) => source === 'hue' || !wasPlayedByBridgeAlone(run),
+    );
+    return lights.map((light) => {
       const changes = listLightChanges(record, light.id).filter((change) => change.timestamp <= timestamp);
       return { timestamp, run, light, changes };
     });
@@ -57,6 +67,10 @@ export const lightOffAfterAutoOff = defineInvariant<AutoOffCase>({
       ),
     phoneClockWrong: ({ run, light }, { scenario }) =>
       isDrivenByBridge(run, light) && isClockWrong(scenario, run.endAt),
+    /** The user withdrew the schedule after the phone's auto-off time and before the bridge's. */
+    editedAtAutoOff: ({ run, light, timestamp }, { scenario }) =>
+      isDrivenByBridge(run, light) &&
+      hasEvent(scenario, SCHEDULE_EDIT_TYPES, { startAt: run.endAt, endAt: timestamp }),
     loggedOverdue: ({ run }) => hasRunEvent(run, 'finalCommandOverdue'),
     loggedFailure: ({ run, light }, { scenario }) =>
       run.state === 'failed' && listFaults(scenario, run).some((fault) => breaksService(fault, light.source)),

@@ -1,15 +1,10 @@
 import type { ProfileColor, SunriseProfile } from '@/domain/profile';
 import type { LightChange } from '@dev/fake-services/fakeLight';
 
-import { createInstant } from '../time';
+import { REQUEST_TIMEOUT_MS } from '../scenario/scenarioQueries';
+import { createInstant, hasOverlap } from '../time';
 import { defineInvariant } from './invariant';
-import {
-  isTestRestore,
-  listOpenRuns,
-  listSwitchOns,
-  MAX_BRIGHTNESS_ERROR,
-  wasStateLost,
-} from './recordQueries';
+import { isTestRestore, listSwitchOns, MAX_BRIGHTNESS_ERROR, wasStateLost } from './recordQueries';
 import type { SoakRecord } from '../replay/soakRecord';
 import type { SoakLight } from '../scenario/soakScenario';
 
@@ -37,9 +32,14 @@ function isFirstState(change: LightChange, light: SoakLight, profile: SunrisePro
   return Math.abs(change.brightness - brightness) <= MAX_BRIGHTNESS_ERROR && hasColor(change, light, color);
 }
 
-/** A bridge plays whichever version of a profile it last received. */
 function listPossibleProfiles(record: SoakRecord, change: LightChange): SunriseProfile[] {
-  if (change.origin === 'app') return listOpenRuns(record, change).map((run) => run.profile);
+  if (change.origin === 'app') {
+    const sendPeriod = { startAt: change.timestamp - REQUEST_TIMEOUT_MS, endAt: change.timestamp };
+    return record.runs
+      .filter((run) => run.hasStarted && run.lightIds.includes(change.lightId) && hasOverlap(run, sendPeriod))
+      .map((run) => run.profile);
+  }
+  // A bridge plays whichever version of a profile it last received.
   const { profiles, events } = record.scenario;
   return [...profiles, ...events.flatMap((event) => (event.type === 'saveProfile' ? event.profile : []))];
 }

@@ -26,7 +26,8 @@ interface ManualOff extends LightChange {
 function listManualOffs(record: SoakRecord): ManualOff[] {
   return record.lightChanges.flatMap((change) => {
     const run = change.origin === 'user' && !change.on ? listOpenRuns(record, change).at(-1) : undefined;
-    if (!run) return [];
+    // At the instant of a run's start, the trace cannot show whether the user or the run was first.
+    if (!run || run.startAt === change.timestamp) return [];
     const changes = listLightChanges(record, change.lightId);
     const index = changes.indexOf(change);
     const commands = changes

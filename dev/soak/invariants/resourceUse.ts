@@ -39,6 +39,10 @@ export const noLeakedWakeLock = defineInvariant({
   },
   isSatisfied: ({ timestamp, releasedAt }) => releasedAt - timestamp <= MAX_IDLE_HOLD_MS,
   exemptions: {
+    /** The wait for a retry grows by as much as the phone's clock is set back. */
+    clockSetBack: ({ timestamp, releasedAt }, { scenario }) =>
+      releasedAt - timestamp <= 2 * MAX_REQUEST_GAP_MS &&
+      hasEvent(scenario, ['shiftClock'], { startAt: timestamp - MAX_REQUEST_GAP_MS, endAt: releasedAt }),
     /** The run that needed the lock never reached the log. */
     stateLost: ({ timestamp }, record) => wasStateLost(record, createInstant(timestamp)),
   },

@@ -1,15 +1,16 @@
-import type { CancelReason } from '@/domain/runLog';
+import type { CancelReason, LightEventType } from '@/domain/runLog';
 import type { LightChange } from '@dev/fake-services/fakeLight';
 
 import type { ObservedRun } from '../replay/soakRecord';
 import { breaksService, hasEvent, listFaults, wasLightUnreachable } from '../scenario/scenarioQueries';
-import type { SoakEvent, SoakLight } from '../scenario/soakScenario';
-import { isWithinPeriod, MINUTE_MS, SECOND_MS } from '../time';
+import { SCHEDULE_EDIT_TYPES, type SoakEvent, type SoakLight } from '../scenario/soakScenario';
+import { createInstant, isWithinPeriod, MINUTE_MS, SECOND_MS } from '../time';
 import type { Exemptions } from './invariant';
 import { getForcedDelayMs } from './reactionTime';
 import {
   getPlayedPeriod,
   getRunEnd,
+  wasStateLost,
   isDrivenByBridge,
   hasRunEvent,
   getLastStartTime,
@@ -30,8 +31,12 @@ const RATE_LIMIT_WINDOW_MS = MINUTE_MS;
 const CANCELLING_EVENTS: Partial<Record<CancelReason, SoakEvent['type'][]>> = {
   skipped: ['skipNextRun', 'sendIntent'],
   stopped: ['stopRun', 'sendIntent'],
-  triggerChanged: ['saveSchedule', 'deleteSchedule', 'setScheduleEnabled', 'setFollowEnabled'],
+  triggerChanged: [...SCHEDULE_EDIT_TYPES, 'setFollowEnabled'],
 };
+
+function hasLightEvent({ events }: ObservedRun, light: SoakLight, type: LightEventType): boolean {
+  return events.some((event) => event.type === type && event.lightNames.includes(light.id));
+}
 
 function holdsLightOf(winner: ObservedRun, loser: ObservedRun): boolean {
   const { sunriseEnd, alarmAt } = winner.timeline;
@@ -91,13 +96,14 @@ export const WAKE_EXEMPTIONS: Exemptions<WakeCase> = {
 
   loggedNotResponding: ({ run, light }, { scenario }) =>
     run !== undefined &&
-    run.events.some((event) => event.type === 'notResponding' && event.lightNames.includes(light.id)) &&
+    hasLightEvent(run, light, 'notResponding') &&
     wasLightUnreachable(scenario, light.id, run),
 
   /** The phone was off or asleep until the run was missed or over. */
   phoneUnavailable({ run, light, timestamp }, record) {
     const delayMs = getForcedDelayMs(record, timestamp);
     if (!run || delayMs === 0 || isDrivenByBridge(run, light)) return false;
+    if (wasPlayedByBridgeAlone(run) && !hasLightEvent(run, light, 'notPlayed')) return false;
     const wasOpen = run.hasStarted && !wasPlayedByBridgeAlone(run);
     return run.timeline.alarmAt + delayMs >= (wasOpen ? getRunEnd(run) : getLastStartTime(run));
   },
@@ -105,7 +111,7 @@ export const WAKE_EXEMPTIONS: Exemptions<WakeCase> = {
   /** A run holds its lights only until its wake time, so a run that starts at that instant takes them. */
   takenOver: ({ run, light, timestamp, deadline }, { runs }) =>
     run !== undefined &&
-    hasRunEvent(run, 'takenOver') &&
+    hasLightEvent(run, light, 'takenOver') &&
     runs.some(
       (later) =>
         later !== run &&
@@ -123,6 +129,10 @@ export const WAKE_EXEMPTIONS: Exemptions<WakeCase> = {
   /** A bridge has its own clock, so it starts late for a phone whose clock is ahead. */
   bridgeClockBehind: ({ run, light, deadline }) =>
     run !== undefined && isDrivenByBridge(run, light) && run.timeline.sunriseStart > deadline,
+
+  /** The app could not store the run, so its reason died with the process. */
+  stateLost: ({ run, timestamp }, record) =>
+    (run?.startAt ?? Infinity) > timestamp && wasStateLost(record, createInstant(timestamp)),
 
   /** A started run keeps the lights that it started with. */
   addedAfterStart: ({ run, light, timestamp }, { scenario }) =>

@@ -4,7 +4,7 @@ import { openStorage, type Storage } from '@/storage/storage';
 import { createNodeEnvironment } from '@dev/environment/createNodeEnvironment';
 import { startApp } from '@dev/simulator/replayScenario';
 
-import type { SoakEvent, SoakScenario } from '../scenario/soakScenario';
+import { SCHEDULE_EDIT_TYPES, type SoakEvent, type SoakScenario } from '../scenario/soakScenario';
 import { HOUR_MS } from '../time';
 import { applySoakEvent, setFaultActive, type Replay } from './applySoakEvent';
 import { ClockApp } from './clockApp';
@@ -13,13 +13,7 @@ import { observeBridge } from './observeBridge';
 import { RunObserver } from './runObserver';
 import type { SoakRecord } from './soakRecord';
 
-const EDIT_TYPES = [
-  'saveSchedule',
-  'deleteSchedule',
-  'setScheduleEnabled',
-  'saveProfile',
-  'setFollowEnabled',
-];
+const EDIT_TYPES = [...SCHEDULE_EDIT_TYPES, 'saveProfile', 'setFollowEnabled'];
 
 /** Returns false if the phone is off, or if a failed write or process death prevented the edit. */
 async function applyEdit(replay: Replay, storage: Storage, event: SoakEvent): Promise<boolean> {

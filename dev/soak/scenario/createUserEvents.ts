@@ -1,15 +1,11 @@
+import { INTENT_ACTIONS } from '@/domain/intents';
+
 import { createProfile, createSchedule } from './createSettings';
 import { pickEventTime, type EventContext } from './eventContext';
 import type { Random } from './random';
 import type { SoakEvent } from './soakScenario';
 
 type CreateEvent = (random: Random, context: EventContext, timestamp: number) => SoakEvent;
-
-export const INTENT_ACTIONS = {
-  start: 'app.foredawn.action.START_SUNRISE',
-  cancel: 'app.foredawn.action.CANCEL_SUNRISE',
-  skip: 'app.foredawn.action.SKIP_SUNRISE',
-};
 
 const createLightEvent: CreateEvent = (random, { lights }, timestamp) => {
   const on = random.pickBoolean(0.4);

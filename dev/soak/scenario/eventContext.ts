@@ -27,5 +27,8 @@ function pickUnboundedTime(random: Random, { runBoundaries, burstAt, startAt, en
 
 /** Favours the time during a run, and above all the instants around its phase changes. */
 export function pickEventTime(random: Random, context: EventContext): number {
-  return Math.min(Math.max(pickUnboundedTime(random, context), context.startAt), context.endAt);
+  const timestamp = Math.min(pickUnboundedTime(random, context), context.endAt);
+  return timestamp >= context.startAt
+    ? timestamp
+    : context.startAt + random.pickItem(BOUNDARY_DISTANCES_SEC) * SECOND_MS;
 }

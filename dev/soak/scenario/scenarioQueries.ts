@@ -53,7 +53,7 @@ export function listFaults({ faults }: SoakScenario, period: Period): Fault[] {
   return faults.filter((fault) => hasOverlap(fault, period));
 }
 
-const REQUEST_TIMEOUT_MS = 8000;
+export const REQUEST_TIMEOUT_MS = 8000;
 
 /** Returns true if `fault` lets a request take effect although the app sees it fail. */
 export function losesResponses(fault: Fault): boolean {

@@ -38,6 +38,12 @@ type SoakAction =
 
 export type SoakEvent = ScenarioEvent | (SoakAction & { timestamp: number });
 
+export const SCHEDULE_EDIT_TYPES: SoakEvent['type'][] = [
+  'saveSchedule',
+  'deleteSchedule',
+  'setScheduleEnabled',
+];
+
 export type FaultDetail =
   | { type: 'service'; service: ServiceName; fault: Exclude<ServiceFault, 'none'> }
   | { type: 'offline' }
