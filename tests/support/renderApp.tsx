@@ -1,4 +1,5 @@
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
@@ -18,6 +19,8 @@ interface RenderOptions extends EnvironmentOptions {
   setup?: AppSetup;
   /** Runs after `setup`, before the app is opened. */
   beforeLaunch?: (environment: Environment) => unknown;
+  /** Called for each React commit. */
+  onRender?: () => void;
 }
 
 type ControlRole = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
@@ -30,7 +33,12 @@ afterEach(async () => {
 });
 
 /** Renders the real app and engine on a fake phone. Each returned function resolves after both have reacted. */
-export async function renderApp({ setup, beforeLaunch, ...environmentOptions }: RenderOptions = {}) {
+export async function renderApp({
+  setup,
+  beforeLaunch,
+  onRender = () => {},
+  ...environmentOptions
+}: RenderOptions = {}) {
   const environment = await createNodeEnvironment(environmentOptions);
   openEnvironments.push(environment);
   if (setup) await setUpApp(environment, setup);
@@ -39,7 +47,9 @@ export async function renderApp({ setup, beforeLaunch, ...environmentOptions }: 
   const { dependencies, loadEngine, activity } = environment.phone.openApp();
   render(
     <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
-      <App dependencies={dependencies} loadEngine={loadEngine} />
+      <Profiler id="app" onRender={onRender}>
+        <App dependencies={dependencies} loadEngine={loadEngine} />
+      </Profiler>
     </SafeAreaProvider>,
   );
 
