@@ -4,7 +4,7 @@ import type { ProfileColor, SunriseProfile } from './profile';
 import { getRunPhase, getSunriseProgress, type RunTimeline } from './timeline';
 
 /** The value of red when it is interpolated with a Kelvin colour. */
-export const RED_KELVIN = 1500;
+const RED_KELVIN = 1500;
 
 /** A point on a profile's curve, before it is limited to a light's capabilities. */
 export interface CurveState extends LightState {

@@ -28,7 +28,7 @@ export function getSunriseStartState(profile: SunriseProfile, timeline: RunTimel
 }
 
 /** Returns the step to send at `now`: the value at the end of its transition, so that the light is on the curve. */
-export function getStep({ profile, timeline, stepIntervalMs }: SteppedRun, now: number): Step {
+function getStep({ profile, timeline, stepIntervalMs }: SteppedRun, now: number): Step {
   const isInstant = timeline.sunriseEnd === timeline.sunriseStart;
   switch (getRunPhase(timeline, now)) {
     case 'twilight': {

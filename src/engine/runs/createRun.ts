@@ -34,27 +34,8 @@ function readsBeforeStart({ trigger, profile }: RunRequest): boolean {
 }
 
 function createRunLight(light: Light, request: RunRequest): RunLight {
-  const {
-    id,
-    parentId,
-    remoteId,
-    name,
-    lightType,
-    supportsColor,
-    minKelvin,
-    maxKelvin,
-    needsSeparateTransitions,
-  } = light;
   const runLight: RunLight = {
-    id,
-    parentId,
-    remoteId,
-    name,
-    lightType,
-    supportsColor,
-    minKelvin,
-    maxKelvin,
-    needsSeparateTransitions,
+    ...light,
     status: readsBeforeStart(request) ? 'unread' : 'assumedOff',
     initialReading: null,
     lastStep: null,
@@ -62,7 +43,7 @@ function createRunLight(light: Light, request: RunRequest): RunLight {
     wasTurnedOn: false,
     differsFromLastStep: false,
   };
-  if (!request.drivingBridgeIds.includes(parentId)) return runLight;
+  if (!request.drivingBridgeIds.includes(light.parentId)) return runLight;
 
   const state = clampStateToLight(getSunriseState(request.profile, 1), light);
   return { ...runLight, status: 'active', lastStep: { state, endsAt: request.timeline.sunriseEnd } };

@@ -30,7 +30,7 @@ export function ProfileMenu({ profile }: { profile: SunriseProfile }): ReactNode
         title={profile.name}
         message={replacement ? undefined : "Your only profile can't be deleted."}
         items={[
-          { icon: 'pencil-outline', title: 'Rename', onPress: () => setOpenDialog('rename') },
+          { icon: 'create-outline', title: 'Rename', onPress: () => setOpenDialog('rename') },
           { icon: 'copy-outline', title: 'Duplicate', onPress: duplicateProfile },
           {
             icon: 'trash-outline',

@@ -37,7 +37,7 @@ export function WakeTime({ time, enabled, profile, onChange }: WakeTimeProps): R
           <AppText variant="caption" color="textSecondary">
             Wake up at
           </AppText>
-          <Icon name="pencil" color="textSecondary" size={typography.caption.fontSize} />
+          <Icon name="create-outline" color="textSecondary" size={typography.caption.fontSize} />
         </View>
         <TimeText variant="hero" time={formattedTime} />
       </Touchable>
