@@ -1,5 +1,7 @@
+import { hueRateLimit } from '@dev/soak/invariants/hueRateLimit';
+import { noLeakedWakeLock } from '@dev/soak/invariants/noLeakedWakeLock';
 import { noRepeatedRun, noRepeatedWebhook, oneBroadcastPerEvent } from '@dev/soak/invariants/noRepetition';
-import { hueRateLimit, noLeakedWakeLock, noUnexpectedError } from '@dev/soak/invariants/resourceUse';
+import { noUnexpectedError } from '@dev/soak/invariants/noUnexpectedError';
 
 import { createRecord, createRun, parseTime } from './testRecord';
 
@@ -40,6 +42,7 @@ test('the eleventh command within a second violates hueRateLimit', () => {
   const hueCommands = Array.from({ length: 11 }, (_, index) => ({
     timestamp: parseTime('06:30') + index * 99,
     address: '127.0.1.20',
+    lightId: 'lamp',
   }));
 
   expect(hueRateLimit(createRecord({ hueCommands })).violations).toHaveLength(1);

@@ -12,7 +12,7 @@ test('a seed gives the same record in every replay', async () => {
 
 test('an app that makes calls without time advancing aborts the replay', async () => {
   const environment = await createNodeEnvironment();
-  const ioFaults = new IoFaults(environment.phone);
+  const ioFaults = new IoFaults(environment.phone, environment.home.bridge);
   environment.phone.ioInterceptor = (call, phase) => ioFaults.interceptCall(call, phase);
 
   environment.phone.startBackgroundTask(async (engine) => {

@@ -1,9 +1,10 @@
 import type { AlarmRing, ObservedRun, SoakRecord } from '../replay/soakRecord';
-import { createInstant, MINUTE_MS } from '../time';
+import { createInstant, MINUTE_MS, SECOND_MS } from '../time';
 import type { Exemptions } from './invariant';
 import { hasDeath, hasRunEvent, wasCancelled, wasStateLost } from './recordQueries';
 import type { WakeTime } from './wakeTimes';
 
+const FIRING_TOLERANCE_MS = 30 * SECOND_MS;
 const FOLLOW_UP_WINDOW_MS = 30 * MINUTE_MS;
 
 function getFirstPublishedTime({ alarmAt }: AlarmRing, { scenario }: SoakRecord): number {
@@ -51,6 +52,22 @@ export const ALARM_EXEMPTIONS: Exemptions<WakeTime> = {
     listAnnouncementTimes(ring, record)
       .map(createInstant)
       .every((instant) => hasDeath(record, instant) || wasStateLost(record, instant)),
+
+  /** From an alarm's early time until its real one, any value up to the real one counts as that same alarm. */
+  takenAsRepublished({ ring }, record) {
+    if (!ring) return false;
+    const [announcedAt = -Infinity] = listAnnouncementTimes(ring, record);
+    const firstTime = getFirstPublishedTime(ring, record);
+    const leadMs = ring.alarmAt - firstTime;
+    return record.alarmAnnouncements.some(
+      ({ timestamp, publishedAt }) =>
+        publishedAt !== null &&
+        timestamp <= announcedAt &&
+        publishedAt - FIRING_TOLERANCE_MS <= announcedAt &&
+        publishedAt < firstTime &&
+        firstTime <= publishedAt + leadMs,
+    );
+  },
 
   /** An alarm that follows a fired one within 30 minutes starts no run. */
   backupAlarm: ({ ring, run }, record) =>

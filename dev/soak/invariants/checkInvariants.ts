@@ -1,13 +1,15 @@
 import { exportMatchesSchedule, foreignSchedulesKept, noOrphanedBridgeResource } from './bridgeSchedules';
+import { hueRateLimit } from './hueRateLimit';
 import type { InvariantResult } from './invariant';
 import { lightOffAfterAutoOff } from './lightOffAfterAutoOff';
 import { lightOnByWakeTime } from './lightOnByWakeTime';
 import { noDimming } from './noDimming';
 import { noFlash } from './noFlash';
+import { noLeakedWakeLock } from './noLeakedWakeLock';
 import { noRelighting } from './noRelighting';
 import { noRepeatedRun, noRepeatedWebhook, oneBroadcastPerEvent } from './noRepetition';
+import { noUnexpectedError } from './noUnexpectedError';
 import { noUnplannedBridgeRun } from './noUnplannedBridgeRun';
-import { hueRateLimit, noLeakedWakeLock, noUnexpectedError } from './resourceUse';
 import type { SoakRecord } from '../replay/soakRecord';
 
 const INVARIANTS = {

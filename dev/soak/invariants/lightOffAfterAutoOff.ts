@@ -3,17 +3,17 @@ import type { LightChange } from '@dev/fake-services/fakeLight';
 import { defineInvariant } from './invariant';
 import { REACTION_TIME_MS } from './reactionTime';
 import {
-  wasPlayedByBridgeAlone,
   getPlayedPeriod,
-  isDrivenByBridge,
   hasRunEvent,
+  isDrivenByBridge,
   listLightChanges,
+  wasPlayedByBridgeAlone,
 } from './recordQueries';
 import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
 import {
   breaksService,
-  isClockWrong,
   hasEvent,
+  isClockWrong,
   listFaults,
   listTargetLights,
   wasLightUnreachable,

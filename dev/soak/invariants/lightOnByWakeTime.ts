@@ -1,9 +1,10 @@
 import { ALARM_EXEMPTIONS } from './alarmExemptions';
+import { FAULT_EXEMPTIONS } from './faultExemptions';
 import { defineInvariant } from './invariant';
 import { getReactionDeadline } from './reactionTime';
 import { listLightChanges } from './recordQueries';
-import { WAKE_EXEMPTIONS, type WakeCase } from './wakeExemptions';
-import { listWakeTimes } from './wakeTimes';
+import { RULE_EXEMPTIONS } from './ruleExemptions';
+import { listWakeTimes, type WakeCase } from './wakeTimes';
 import type { SoakRecord } from '../replay/soakRecord';
 import { listTargetLights } from '../scenario/scenarioQueries';
 
@@ -22,7 +23,7 @@ export const lightOnByWakeTime = defineInvariant<WakeCase>({
   listCases: listWakeCases,
   isSatisfied: ({ changes, timestamp }) =>
     changes.some((change, index) => change.on && (changes[index + 1]?.timestamp ?? Infinity) > timestamp),
-  exemptions: { ...ALARM_EXEMPTIONS, ...WAKE_EXEMPTIONS },
+  exemptions: { ...ALARM_EXEMPTIONS, ...RULE_EXEMPTIONS, ...FAULT_EXEMPTIONS },
   describeViolation: ({ light, ring, run }) =>
     `lightId=${light.id} is off at the wake time of ${ring ? 'an alarm' : 'a schedule'}: state=${run?.state} reason=${run?.reason}`,
 });

@@ -35,11 +35,16 @@ export const noDimming = defineInvariant<Step>({
   listCases: listSteps,
   isSatisfied: ({ brightness, previous }) => brightness >= previous.brightness - 2 * MAX_BRIGHTNESS_ERROR,
   exemptions: {
+    /** Twilight ends with a fade to the start state. */
     twilightEnded: ({ run, previous }) => previous.color === 'blue' && previous.timestamp >= run.startAt,
     /** A light that follows the curve is not read again during the sunrise. */
     raisedByUser: ({ run, previous }) => previous.origin === 'user' && previous.timestamp >= run.startAt,
+    /** `noUnplannedBridgeRun` judges that command. */
+    raisedByBridge: ({ run, previous }) => previous.origin === 'bridge' && previous.timestamp >= run.startAt,
+    /** A run treats the lights of a test as off. */
     takenFromTest: ({ run, previous }, record) =>
       listOpenRuns(record, { ...previous, timestamp: run.startAt }).some(({ trigger }) => trigger === 'test'),
+    /** The curve follows the phone's clock. */
     clockSetBack: ({ previous, timestamp }, { scenario }) =>
       hasEvent(scenario, ['shiftClock'], { startAt: previous.timestamp, endAt: timestamp }),
   },

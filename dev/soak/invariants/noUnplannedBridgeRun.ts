@@ -4,7 +4,7 @@ import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
 import { breaksService, getClockSegment, isClockWrong } from '../scenario/scenarioQueries';
 import { createInstant, isWithinPeriod, MINUTE_MS } from '../time';
 import { defineInvariant } from './invariant';
-import { getReactionDeadline } from './reactionTime';
+import { getForcedDelayMs, getReactionDeadline } from './reactionTime';
 import { getRunEnd, hasRunEvent, wasStateLost } from './recordQueries';
 
 const EXPORT_RETRY_INTERVAL_MS = 15 * MINUTE_MS;
@@ -34,13 +34,12 @@ export const noUnplannedBridgeRun = defineInvariant<LightChange>({
   listCases: ({ lightChanges }) => lightChanges.filter(({ origin }) => origin === 'bridge'),
   isSatisfied: (change, { runs }) => runs.some((run) => includesCommand(run, change)),
   exemptions: {
+    /** The plan changed just before the command, or after it but before the app could log the run. */
     noTimeToDisable: ({ timestamp }, record) =>
       listPlanChangeTimes(record).some((changedAt) => {
         const bridgeLeadMs = Math.max(-getClockSegment(record.scenario, changedAt).skewMs, 0);
-        return isWithinPeriod(timestamp, {
-          startAt: changedAt - bridgeLeadMs,
-          endAt: getReactionDeadline(record, changedAt),
-        });
+        const noticedAt = timestamp + bridgeLeadMs + getForcedDelayMs(record, timestamp);
+        return changedAt <= noticedAt && timestamp <= getReactionDeadline(record, changedAt);
       }),
     /** An occurrence stays enabled as a backup until a minute before it loses a clash. */
     phoneUnavailableBeforeClash: ({ lightId, timestamp }, record) =>
@@ -53,6 +52,7 @@ export const noUnplannedBridgeRun = defineInvariant<LightChange>({
             endAt: getReactionDeadline(record, runStart - MINUTE_MS),
           }),
       ),
+    /** A disable that cannot reach the bridge is retried every 15 minutes. */
     bridgeUnreachable: ({ timestamp }, record) =>
       record.scenario.faults
         .filter((fault) => breaksService(fault, 'hue'))

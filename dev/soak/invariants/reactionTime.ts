@@ -4,6 +4,7 @@ import { hasOverlap, MINUTE_MS, SECOND_MS, type Period } from '../time';
 
 /** Enough for a read and a command to each of 16 lights, at the usual latency and within the rate limit. */
 export const REACTION_TIME_MS = 10 * SECOND_MS;
+export const STEP_INTERVAL_MS = 30 * SECOND_MS;
 const WATCHDOG_INTERVAL_MS = MINUTE_MS;
 
 /** Work that is due within the period can be `delayMs` late. */

@@ -1,9 +1,9 @@
-import type { CancelReason, RunEvent } from '@/domain/runLog';
+import type { CancelReason, LightEventType, RunEvent } from '@/domain/runLog';
 import type { LightChange } from '@dev/fake-services/fakeLight';
 
 import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
 import type { SoakLight } from '../scenario/soakScenario';
-import { hasOverlap, isWithinPeriod, MINUTE_MS, type Period } from '../time';
+import { hasOverlap, HOUR_MS, isWithinPeriod, MINUTE_MS, type Period } from '../time';
 
 /** A bridge stores brightness in 254 levels. */
 export const MAX_BRIGHTNESS_ERROR = 0.5;
@@ -59,6 +59,15 @@ export function isTestRestore(record: SoakRecord, change: LightChange): boolean 
 
 export function hasRunEvent(run: ObservedRun, type: RunEvent['type']): boolean {
   return run.events.some((event) => event.type === type);
+}
+
+export function hasLightEvent({ events }: ObservedRun, light: SoakLight, type: LightEventType): boolean {
+  return events.some((event) => event.type === type && event.lightNames.includes(light.id));
+}
+
+/** Returns true if the run started while the phone's clock was hours ahead of `phoneTime`. */
+export function isDatedInFuture(run: ObservedRun, phoneTime: number | null): boolean {
+  return phoneTime !== null && run.timeline.runStart > phoneTime + 2 * HOUR_MS;
 }
 
 export function wasCancelled(run: ObservedRun, reason: CancelReason): boolean {

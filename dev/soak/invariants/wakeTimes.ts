@@ -1,9 +1,10 @@
 import type { ScheduleInput } from '@/domain/schedule';
+import type { LightChange } from '@dev/fake-services/fakeLight';
 import { getNextOccurrence } from '@dev/fake-services/hue/weeklyTime';
 
 import type { AlarmRing, ObservedRun, SoakRecord } from '../replay/soakRecord';
 import { getClockSegment, listClockSegments } from '../scenario/scenarioQueries';
-import type { SoakScenario } from '../scenario/soakScenario';
+import type { SoakLight, SoakScenario } from '../scenario/soakScenario';
 import { formatLocalTime, formatTimeOfDay, type Period } from '../time';
 
 /** An instant at which the user expects light. It is derived from the scenario, never from the app. */
@@ -14,6 +15,13 @@ export interface WakeTime {
   ring: AlarmRing | null;
   /** The latest log entry of this alarm or occurrence. */
   run: ObservedRun | undefined;
+}
+
+export interface WakeCase extends WakeTime {
+  light: SoakLight;
+  deadline: number;
+  /** The light's changes until `deadline`. */
+  changes: LightChange[];
 }
 
 function isFollowed(scenario: SoakScenario, { timestamp, alarmAt }: AlarmRing): boolean {
@@ -74,14 +82,17 @@ function listOccurrences(
   }
 }
 
-function getOccurrenceId(scheduleId: string | null, alarmAt: number, timeZone: string): string {
-  return `${scheduleId} ${formatLocalTime(alarmAt, timeZone)}`;
+function getOccurrenceId(scheduleId: string, time: string, alarmAt: number, timeZone: string): string {
+  return `${scheduleId} ${formatLocalTime(alarmAt, timeZone).slice(0, 10)} ${time}`;
 }
 
 /** Identifies the alarm, or the schedule with its local date and time. */
 export function getRunOccurrenceId(scenario: SoakScenario, run: ObservedRun): string {
-  const timeZone = run.scheduleId === null ? 'UTC' : getClockSegment(scenario, run.startAt).timeZone;
-  return getOccurrenceId(run.scheduleId, run.timeline.alarmAt, timeZone);
+  const { scheduleId, occurrenceKey, timeline } = run;
+  if (scheduleId === null || occurrenceKey === null) return `${run.trigger} ${timeline.alarmAt}`;
+  // The key ends with the schedule's time, which a daylight-saving gap sets apart from the time of `alarmAt`.
+  const time = occurrenceKey.slice(-'HH:MM'.length);
+  return getOccurrenceId(scheduleId, time, timeline.alarmAt, getClockSegment(scenario, run.startAt).timeZone);
 }
 
 /** A local date and time that the phone's clock reaches again is a wake time only once. */
@@ -95,7 +106,7 @@ function listScheduleWakeTimes({ scenario, runs }: SoakRecord): WakeTime[] {
         endAt: Math.min(endAt, version.endAt) + skewMs,
       };
       for (const alarmAt of listOccurrences(version, timeZone, phonePeriod)) {
-        const id = getOccurrenceId(version.id, alarmAt, timeZone);
+        const id = getOccurrenceId(version.id, version.time, alarmAt, timeZone);
         const run = runs.findLast((candidate) => getRunOccurrenceId(scenario, candidate) === id);
         const wakeTime = { timestamp: alarmAt - skewMs, targetIds: version.targetIds, ring: null, run };
         if (!wakeTimes.has(id)) wakeTimes.set(id, wakeTime);

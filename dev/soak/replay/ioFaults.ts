@@ -1,6 +1,7 @@
 import { TransportError } from '@/platform/network';
 import type { IoCall } from '@dev/fake-phone/appProcess';
 import type { FakePhone } from '@dev/fake-phone/fakePhone';
+import type { FakeHueBridge } from '@dev/fake-services/hue/fakeHueBridge';
 
 import type { ProcessDeath, SoakRecord } from './soakRecord';
 import type { ProcessKill } from '../scenario/soakScenario';
@@ -8,7 +9,7 @@ import type { ProcessKill } from '../scenario/soakScenario';
 export const WRITE_FAILURE_MESSAGE = 'SQLITE_FULL: database or disk is full';
 
 const MAX_CALLS_PER_INSTANT = 5000;
-const HUE_COMMAND_PATTERN = /^PUT https?:\/\/([^/]+)\/api\/[^/]+\/lights\//;
+const HUE_COMMAND_PATTERN = /^PUT https?:\/\/([^/]+)\/api\/[^/]+\/lights\/(\d+)/;
 const STATE_WRITE_PATTERN = /^(insert into|update|delete from) (?!"log_entries")/i;
 
 /** Sees every storage and network call of the app, and kills the process or fails the call where it is told to. */
@@ -26,7 +27,10 @@ export class IoFaults {
   private unsavedSince: number | null = null;
   private instant = { timestamp: 0, callCount: 0 };
 
-  constructor(private readonly phone: FakePhone) {}
+  constructor(
+    private readonly phone: FakePhone,
+    private readonly bridge: FakeHueBridge,
+  ) {}
 
   scheduleKill(kill: ProcessKill): void {
     this.pendingKills.push({ ...kill });
@@ -92,8 +96,11 @@ export class IoFaults {
   }
 
   private recordHueCommand({ description }: IoCall): void {
-    const address = HUE_COMMAND_PATTERN.exec(description)?.[1];
-    if (address) this.hueCommands.push({ timestamp: this.phone.clock.getCurrentTime(), address });
+    const [, address, remoteId] = HUE_COMMAND_PATTERN.exec(description) ?? [];
+    const light = this.bridge.lights.listLights().find((candidate) => candidate.remoteId === remoteId);
+    if (address && light) {
+      this.hueCommands.push({ timestamp: this.phone.clock.getCurrentTime(), address, lightId: light.id });
+    }
   }
 
   private loseResponseIfDue(): void {

@@ -67,7 +67,7 @@ export async function replaySoakScenario(scenario: SoakScenario): Promise<SoakRe
     await startApp(environment, { ...scenario, events: [] });
     network.latencyMs = scenario.latencyMs;
     const clockApp = new ClockApp(phone, scenario);
-    const ioFaults = new IoFaults(phone);
+    const ioFaults = new IoFaults(phone, home.bridge);
     phone.ioInterceptor = (call, phase) => {
       runObserver.recordCall();
       ioFaults.interceptCall(call, phase);

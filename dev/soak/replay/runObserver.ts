@@ -30,16 +30,25 @@ export class RunObserver {
     return [...this.trueTimesById].flatMap(([id, startAt]) => {
       const run = runs.find((candidate) => candidate.id === id);
       if (!run) return [];
-      const closingCall = this.calls.find(
-        ({ trueTime, phoneTime }) => trueTime >= startAt && phoneTime === run.closedAt,
-      );
+
       return {
         ...run,
         startAt,
-        endAt: closingCall?.trueTime ?? Infinity,
+        endAt: this.findCloseTime(run, startAt),
         hasStarted: run.trigger === 'test' || !['skipped', 'clash', 'missed'].includes(run.reason ?? ''),
         lightIds: listTargetLights(scenario, run.targetNames).map((light) => light.id),
       };
     });
+  }
+
+  /** A clock that was set back can show `closedAt` at two calls. The end broadcast then decides. */
+  private findCloseTime({ closedAt }: RunLog, startAt: number): number {
+    const times = this.calls
+      .filter(({ trueTime, phoneTime }) => trueTime >= startAt && phoneTime === closedAt)
+      .map(({ trueTime }) => trueTime);
+    const broadcast = this.phone.records.broadcasts.find(
+      ({ action, timestamp }) => action.endsWith('ENDED') && times.includes(timestamp),
+    );
+    return broadcast?.timestamp ?? times[0] ?? Infinity;
   }
 }

@@ -54,7 +54,7 @@ export interface SoakRecord extends Pick<
   alarmAnnouncements: AlarmAnnouncement[];
   deaths: ProcessDeath[];
   failedWriteCount: number;
-  hueCommands: { timestamp: number; address: string }[];
+  hueCommands: { timestamp: number; address: string; lightId: string }[];
   wakeLockPeriods: Period[];
   /** The errors in the diagnostic log, with its timestamps, and the rejections of commands. */
   errors: { timestamp: number; message: string }[];
