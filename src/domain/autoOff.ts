@@ -1,4 +1,4 @@
-import { clampKelvin } from './curve';
+import { clampKelvin, clampStateToLight, getCurveState } from './curve';
 import type { LightCommand, LightReading, LightState } from './light';
 import { MINUTE_MS, SECOND_MS } from './localTime';
 import { listControlledLights, type OpenRun, type RunConnection, type RunLight } from './openRun';
@@ -35,14 +35,31 @@ function differsFromState(reading: LightReading, state: LightState, light: RunLi
   return Math.abs(1e6 / clampKelvin(reading.color.kelvin, light) - 1e6 / state.color) > MAX_MIRED_DIFFERENCE;
 }
 
+/** A step can take effect without being recorded, if the process dies or the response is lost. */
+function matchesLaterStep(
+  run: OpenRun,
+  light: RunLight,
+  reading: LightReading,
+  lastStepEnd: number,
+): boolean {
+  const { profile, timeline } = run;
+  for (let stepEnd = timeline.sunriseEnd; stepEnd > lastStepEnd; stepEnd -= SECOND_MS) {
+    const state = clampStateToLight(getCurveState(profile, timeline, stepEnd), light);
+    if (!differsFromState(reading, state, light)) return true;
+  }
+  return false;
+}
+
 type ManualChanges = Pick<RunLight, 'wasReadOff' | 'wasTurnedOn' | 'differsFromLastStep'>;
 
 /** Returns the fields of `light` that `reading`, taken at `readAt`, changes. */
 export function detectManualChanges(
+  run: OpenRun,
   light: RunLight,
   reading: LightReading,
-  { sunriseEnd, readAt }: { sunriseEnd: number; readAt: number },
+  readAt: number,
 ): Partial<ManualChanges> {
+  const { sunriseEnd } = run.timeline;
   if (!reading.reachable || readAt < sunriseEnd) return {};
   if (!reading.on) return { wasReadOff: true, differsFromLastStep: false };
 
@@ -50,7 +67,10 @@ export function detectManualChanges(
   const hasSettled = lastStep !== null && readAt >= Math.max(sunriseEnd, lastStep.endsAt) + SETTLING_TIME_MS;
   return {
     wasTurnedOn: light.wasReadOff,
-    differsFromLastStep: hasSettled && differsFromState(reading, lastStep.state, light),
+    differsFromLastStep:
+      hasSettled &&
+      differsFromState(reading, lastStep.state, light) &&
+      !matchesLaterStep(run, light, reading, lastStep.endsAt),
   };
 }
 

@@ -116,7 +116,9 @@ function getWaitingMode(
   const { data, upcomingRuns, clock } = context;
   const occurrence = findBridgeOccurrence(schedule, data, clock);
   if (!schedule.enabled || !occurrence || occurrence.isNearOffsetChange) return 'disabled';
-  if (clock.now >= occurrence.endsAt) return record?.mode ?? 'disabled';
+  // An occurrence that the bridge played alone may still await the bridge's auto-off.
+  const wasPlayedByBridge = findById(data.occurrences, occurrence.key)?.outcome === 'playedByBridge';
+  if (wasPlayedByBridge || clock.now >= occurrence.endsAt) return record?.mode ?? 'disabled';
 
   const run = upcomingRuns.find(({ occurrenceKey }) => occurrenceKey === occurrence.key);
   if (!run || run.skipped) return 'disabled';

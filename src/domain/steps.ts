@@ -65,7 +65,10 @@ export function needsReading({ status }: RunLight): boolean {
 export function getStatusAfterReading(run: OpenRun, light: RunLight, reading: LightReading): RunLightStatus {
   if (run.trigger === 'test') return 'assumedOff';
   if (!reading.reachable) return light.status;
-  return reading.on ? 'alreadyOn' : 'unread';
+  if (!reading.on) return 'unread';
+  const takesEveryLight = run.trigger === 'intent' || run.profile.endBri < run.profile.startBri;
+  if (!takesEveryLight) return 'alreadyOn';
+  return light.status === 'unconfirmed' ? 'active' : 'unread';
 }
 
 export function listFirstCommands(run: OpenRun, connectionId: string, now: number): LightCommand[] {

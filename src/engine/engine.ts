@@ -92,7 +92,7 @@ export interface ConfigurationCommands {
   deleteSchedule(scheduleId: string): Promise<void>;
   setTargetSelected(targetId: string, selected: boolean): Promise<void>;
   updateSettings(changes: Partial<AppSettings>): Promise<void>;
-  /** Reads the permission state from Android. */
+  /** Reads the permission state from Android, then reconciles. */
   refreshPermissions(): Promise<void>;
 }
 

@@ -19,7 +19,6 @@ function hasLightFault({ connections, follow, schedules, targets }: EngineStatus
 
 async function refreshStatus(engine: Engine): Promise<void> {
   await engine.refreshPermissions();
-  await engine.reconcileRuns();
   if (hasLightFault(engine.statusStore.getState())) await engine.refreshLights();
 }
 

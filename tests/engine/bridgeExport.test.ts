@@ -17,6 +17,15 @@ test('does not log an occurrence as missed that the bridge played with the phone
   expect(await app.getRuns()).toMatchObject([{ state: 'done' }]);
 });
 
+test("keeps the bridge's auto-off when the phone returns long after the wake time", async () => {
+  const app = await createExportApp('23:00', { profile: { autoOff: true, autoOffMin: 60 } });
+
+  await app.powerOffUntil('07:15');
+  await app.advanceClockTo('07:45');
+
+  expect(app.getBrightness()).toBe('off');
+});
+
 test('drives the LIFX lights of an exported schedule from the phone', async () => {
   const app = await createExportApp('06:45', { schedules: [{ ...WORK, targetIds: ['bedside', 'floor'] }] });
 

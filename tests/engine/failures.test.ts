@@ -121,6 +121,17 @@ test.each(['ceiling', 'desk'])('starts the light "%s" when it responds late', as
   expect(app.getBrightness(lightId)).toBe(34);
 });
 
+test('starts a Hue light that responds late in a profile that dims', async () => {
+  const app = await createAlarmApp('06:00', { profile: { startBri: 80, endBri: 20 } });
+  app.home.getLight('bedside').reachable = false;
+  await app.advanceClockTo('06:30:10');
+
+  app.home.getLight('bedside').reachable = true;
+  await app.advanceClockTo('07:00');
+
+  expect(app.getBrightness()).toBe(20);
+});
+
 test('starts on time after the bridge has moved to another address', async () => {
   const app = await createAlarmApp('06:00');
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/localTime';
+import { DAY_MS, HOUR_MS } from '@/domain/localTime';
 
 import { createAlarmApp, createTestApp } from './createTestApp';
 
@@ -137,8 +137,31 @@ test('retries a start that could not open the database', async () => {
 test('releases the wake lock when the clock is set back during a sunrise', async () => {
   const app = await createAlarmApp('06:40');
 
-  app.phone.wallClock.setCurrentTime(app.clock.getCurrentTime() - DAY_MS);
-  await app.advanceClockTo('09:00');
+  app.phone.wallClock.setCurrentTime(app.clock.getCurrentTime() - HOUR_MS);
+  await app.advanceClockTo('06:30');
 
   expect(app.getTrace().wakeLockSec).toBe(0);
+});
+
+test('cancels a run that started while the clock was a day ahead', async () => {
+  const app = await createAlarmApp('06:40');
+
+  app.phone.wallClock.setCurrentTime(app.clock.getCurrentTime() - DAY_MS);
+  await app.advanceClockBy(0);
+
+  expect(await app.getRuns()).toMatchObject([{ state: 'cancelled' }]);
+});
+
+test('does not take an unrecorded step for a change by the user', async () => {
+  const app = await createAlarmApp('06:30:10', { profile: { ...AUTO_OFF.profile, durationMin: 2 } });
+  app.phone.ioInterceptor = (call, phase) => {
+    if (call.kind !== 'network' || phase !== 'after') return;
+    app.phone.ioInterceptor = null;
+    app.phone.powerOff();
+  };
+  await app.advanceClockTo('06:31');
+
+  await app.powerOffUntil('07:06');
+
+  expect(app.getBrightness()).toBe('off');
 });

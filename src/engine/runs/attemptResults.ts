@@ -57,9 +57,9 @@ export function recordManualChanges({ run, connection, startedAt }: AttemptScope
   connection.lastPollAt = startedAt;
   // The bridge may not have switched the lights on yet.
   if (connection.drivenByBridge && startedAt < run.timeline.sunriseStart + CLOCK_SKEW_MARGIN_MS) return;
-  const times = { sunriseEnd: run.timeline.sunriseEnd, readAt: startedAt };
   for (const light of listControlledLights(run, connection.id)) {
-    Object.assign(light, detectManualChanges(light, readings.get(light.remoteId) ?? UNLISTED_READING, times));
+    const reading = readings.get(light.remoteId) ?? UNLISTED_READING;
+    Object.assign(light, detectManualChanges(run, light, reading, startedAt));
   }
 }
 

@@ -28,15 +28,10 @@ export function createRunLog(id: string, request: RunRequest): RunLog {
   };
 }
 
-/** A test reads its lights to restore them. Alarm and schedule runs read them so as not to dim one that is on. */
-function readsBeforeStart({ trigger, profile }: RunRequest): boolean {
-  return trigger === 'test' || (trigger !== 'intent' && profile.endBri >= profile.startBri);
-}
-
 function createRunLight(light: Light, request: RunRequest): RunLight {
   const runLight: RunLight = {
     ...light,
-    status: readsBeforeStart(request) ? 'unread' : 'assumedOff',
+    status: 'unread',
     initialReading: null,
     lastStep: null,
     wasReadOff: false,

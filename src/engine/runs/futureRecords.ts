@@ -1,12 +1,15 @@
 import { removeById } from '@/domain/collections';
-import { DAY_MS, type ClockReading } from '@/domain/localTime';
+import { DAY_MS, HOUR_MS, type ClockReading } from '@/domain/localTime';
 import { listWeekOccurrences, type OccurrenceRecord } from '@/domain/recurrence';
 import type { CustomSchedule } from '@/domain/schedule';
 
 import type { EngineState } from '../engineState';
+import { cancelRun } from './runLifecycle';
 
 /** Exceeds the largest difference between two time zones. */
 const MAX_ZONE_SHIFT_MS = 2 * DAY_MS;
+/** After a smaller correction of the clock, an open run pauses until the clock has caught up. */
+const MAX_PAUSE_MS = 2 * HOUR_MS;
 
 function isPremature(record: OccurrenceRecord, schedules: CustomSchedule[], clock: ClockReading): boolean {
   const { outcome, alarmAt } = record;
@@ -26,6 +29,11 @@ export function discardFutureRecords(draft: EngineState, state: EngineState, clo
   }
   for (const record of draft.bridgeExports) {
     if (record.syncedAt !== null && record.syncedAt > now) record.syncedAt = now;
+  }
+  for (const run of draft.openRuns) {
+    if (run.timeline.runStart <= now + MAX_PAUSE_MS) continue;
+    cancelRun(draft, run, 'triggerChanged', now);
+    draft.occurrences = draft.occurrences.filter(({ runId }) => runId !== run.id);
   }
   for (const record of state.occurrences) {
     if (!isPremature(record, state.schedules, clock)) continue;
