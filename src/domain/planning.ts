@@ -73,8 +73,9 @@ function planScheduleRuns(
       targetNames,
       timeline,
       skipped: outcomes.get(key) === 'skipped',
+      // A `syncedAt` in the future comes from before the clock was set back.
       drivingBridgeIds: activeExports
-        .filter(({ syncedAt }) => syncedAt !== null && syncedAt < timeline.runStart)
+        .filter(({ syncedAt }) => syncedAt !== null && (syncedAt < timeline.runStart || syncedAt > clock.now))
         .map(({ bridgeId }) => bridgeId),
     };
   });

@@ -1,5 +1,6 @@
 import { getLocalTime, getWeekday, parseTimeOfDay, resolveLocalTime, type ClockReading } from './localTime';
 import type { CustomSchedule } from './schedule';
+import { MAX_OVERDUE_MS } from './timeline';
 
 const DAYS_PER_WEEK = 7;
 
@@ -56,7 +57,9 @@ export function listOccurrences(
   const lastPastIndex = occurrences.findLastIndex(
     (occurrence) => occurrence.alarmAt <= clock.now && isRecorded(occurrence),
   );
-  return occurrences.slice(lastPastIndex + 1).filter(({ alarmAt }) => alarmAt > schedule.savedAt);
+  // A `savedAt` in the future means that the clock is or was wrong, and must not suppress occurrences.
+  const plannedFrom = schedule.savedAt <= clock.now ? schedule.savedAt : clock.now - MAX_OVERDUE_MS;
+  return occurrences.slice(lastPastIndex + 1).filter(({ alarmAt }) => alarmAt > plannedFrom);
 }
 
 /** Returns true if the occurrence was planned for the schedule's current `time`. */

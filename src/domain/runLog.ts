@@ -6,7 +6,8 @@ export type RunTrigger = 'alarm' | 'schedule' | 'intent' | 'test';
 /** A waiting run is derived from the settings and has no log entry. `failed` persists while the timeline continues. */
 export type RunState = RunPhase | 'done' | 'cancelled' | 'failed';
 
-export type CancelReason = 'alarmChanged' | 'triggerChanged' | 'skipped' | 'stopped' | 'clash';
+export type CancelReason =
+  'alarmChanged' | 'triggerChanged' | 'clockChanged' | 'skipped' | 'stopped' | 'clash';
 export type FailureReason = 'missed' | 'unreachable' | 'unauthorized' | 'noLights';
 
 /** Identifies a run to the user. */

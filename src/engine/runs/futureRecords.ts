@@ -24,15 +24,9 @@ function isPremature(record: OccurrenceRecord, schedules: CustomSchedule[], cloc
 /** Removes what a clock that was ahead has left behind, because it would suppress runs that have not happened. */
 export function discardFutureRecords(draft: EngineState, state: EngineState, clock: ClockReading): void {
   const { now } = clock;
-  for (const [index, schedule] of state.schedules.entries()) {
-    if (schedule.savedAt > now) draft.schedules[index] = { ...schedule, savedAt: now };
-  }
-  for (const record of draft.bridgeExports) {
-    if (record.syncedAt !== null && record.syncedAt > now) record.syncedAt = now;
-  }
   for (const run of draft.openRuns) {
     if (run.timeline.runStart <= now + MAX_PAUSE_MS) continue;
-    cancelRun(draft, run, 'triggerChanged', now);
+    cancelRun(draft, run, 'clockChanged', now);
     draft.occurrences = draft.occurrences.filter(({ runId }) => runId !== run.id);
   }
   for (const record of state.occurrences) {

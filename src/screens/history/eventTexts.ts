@@ -32,6 +32,7 @@ export const EVENT_LABELS: Record<RunEvent['type'], { title: string; color: Colo
 const CANCEL_DETAILS: Record<CancelReason, string> = {
   alarmChanged: 'The alarm was moved or switched off',
   triggerChanged: 'Its settings were changed',
+  clockChanged: "Your phone's clock was set back",
   skipped: 'Skipped on request',
   stopped: 'Stopped on request',
   clash: 'Another sunrise had the lights',

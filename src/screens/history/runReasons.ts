@@ -104,6 +104,10 @@ export const REASON_EXPLAINERS: Record<CancelReason | FailureReason, (run: RunLo
           summary: 'Cancelled: follow switched off',
           cause: '“Follow phone alarm” was switched off during the sunrise.',
         },
+  clockChanged: () => ({
+    summary: 'Cancelled: clock changed',
+    cause: "Your phone's clock was set back during the sunrise. The lights were left as they were.",
+  }),
   clash: ({ clashWinner, trigger }) => {
     const summary = 'Cancelled: lights in use';
     if (trigger === 'test' || !clashWinner)
