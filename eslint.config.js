@@ -28,6 +28,13 @@ module.exports = defineConfig([
       'import/resolver': { typescript: { project: './tsconfig.json' } },
     },
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportDeclaration[source.value='zod']",
+          message: "Import 'zod/v3'. The root entry adds every locale to the bundle.",
+        },
+      ],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'import/order': [
         'error',

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getLocalTime, parseTimeOfDay, resolveLocalTime, SECOND_MS } from '@/domain/localTime';
 import type { Clock } from '@/platform/time';
@@ -6,8 +6,8 @@ import type { Clock } from '@/platform/time';
 /** Epoch milliseconds, an ISO 8601 instant with an offset, or a local time as `HH:MM` or `HH:MM:SS`. */
 export type TimeInput = number | string;
 
-export const instantSchema = z.iso.datetime({ offset: true }).transform(Date.parse);
-const localTimeSchema = z.iso.time();
+export const instantSchema = z.string().datetime({ offset: true }).transform(Date.parse);
+const localTimeSchema = z.string().time();
 
 export function parseInstant(time: TimeInput): number {
   if (typeof time === 'number') return time;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { alarmFollowSchema } from '@/domain/alarmFollow';
 import { iftttInputSchema } from '@/domain/ifttt';
@@ -6,6 +6,8 @@ import { profileSchema } from '@/domain/profile';
 import { getScheduleSchema } from '@/domain/schedule';
 import { instantSchema } from '@dev/environment/timeInput';
 import { getZoneOffsetMs } from '@dev/fake-phone/wallClock';
+
+import { formatIssues } from './formatIssues';
 
 const idSchema = z.string().min(1);
 const timeZoneSchema = z
@@ -16,9 +18,9 @@ const baseEventSchema = z.object({ timestamp: instantSchema });
 
 const eventSchema = z.discriminatedUnion('type', [
   baseEventSchema.extend({
-    type: z.literal(['killProcess', 'powerOffPhone', 'bootPhone', 'changeBridgeAddress']),
+    type: z.enum(['killProcess', 'powerOffPhone', 'bootPhone', 'changeBridgeAddress']),
   }),
-  baseEventSchema.extend({ type: z.literal(['startTestRun', 'stopRun', 'skipNextRun']) }),
+  baseEventSchema.extend({ type: z.enum(['startTestRun', 'stopRun', 'skipNextRun']) }),
   baseEventSchema.extend({
     type: z.literal('setNextAlarm'),
     alarmAt: instantSchema.nullable(),
@@ -51,8 +53,8 @@ const lightSchema = z.object({
   id: idSchema,
   source: z.enum(['hue', 'lifx']),
   supportsColor: z.boolean(),
-  minKelvin: z.int().positive(),
-  maxKelvin: z.int().positive(),
+  minKelvin: z.number().int().positive(),
+  maxKelvin: z.number().int().positive(),
 });
 
 const scenarioSchema = z.object({
@@ -77,12 +79,12 @@ export type ScenarioEvent = z.infer<typeof eventSchema>;
 /** Converts instants to epoch milliseconds. The error of an invalid `input` lists every invalid field. */
 export function parseScenario(input: unknown): Scenario {
   const { data, error } = scenarioSchema.superRefine(checkTimeOrder).superRefine(checkIds).safeParse(input);
-  if (error) throw new Error(`Invalid scenario\n${z.prettifyError(error)}`);
+  if (error) throw new Error(`Invalid scenario\n${formatIssues(error)}`);
   return data;
 }
 
 function checkTimeOrder({ startAt, endAt, events }: Scenario, context: z.RefinementCtx): void {
-  if (endAt < startAt) context.addIssue('endAt must not precede startAt');
+  if (endAt < startAt) context.addIssue({ code: 'custom', message: 'endAt must not precede startAt' });
   for (const [index, { timestamp }] of events.entries()) {
     if (timestamp < (events[index - 1]?.timestamp ?? startAt) || timestamp > endAt) {
       const message = 'Events must be in order, from startAt to endAt';
@@ -95,10 +97,11 @@ function checkTimeOrder({ startAt, endAt, events }: Scenario, context: z.Refinem
 function checkIds({ lights, groups, profiles, follow, schedules }: Scenario, context: z.RefinementCtx): void {
   const targetIds = [...lights, ...groups].map(({ id }) => id);
   const duplicateId = targetIds.find((id, index) => targetIds.indexOf(id) !== index);
-  if (duplicateId) context.addIssue(`Duplicate light or group: id=${duplicateId}`);
+  if (duplicateId)
+    context.addIssue({ code: 'custom', message: `Duplicate light or group: id=${duplicateId}` });
   for (const { profileId } of [follow, ...schedules]) {
     if (!profiles.some(({ id }) => id === profileId)) {
-      context.addIssue(`Unknown profile: profileId=${profileId}`);
+      context.addIssue({ code: 'custom', message: `Unknown profile: profileId=${profileId}` });
     }
   }
 }

@@ -1,6 +1,8 @@
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+import { z } from 'zod/v3';
+
+import { formatIssues } from '@dev/simulator/formatIssues';
 
 import { formatRecord } from './report/formatRecord';
 import { formatFailures, formatSummary } from './report/formatSummary';
@@ -29,7 +31,7 @@ function parseOptions(): Options {
     options: Object.fromEntries(names.map((name) => [name, { type: 'string' }])),
   });
   const { data, error } = optionsSchema.safeParse(values);
-  if (error) throw new Error(`${z.prettifyError(error)}\n${USAGE}`);
+  if (error) throw new Error(`${formatIssues(error)}\n${USAGE}`);
   return data;
 }
 

@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseTimeOfDay, timeOfDaySchema } from './localTime';
 
-export const ALARM_CORRECTIONS_MIN = [0, 5, 15, 60] as const;
+export const ALARM_CORRECTIONS_MIN: readonly number[] = [0, 5, 15, 60];
 
 export const alarmFollowSchema = z.object({
   enabled: z.boolean(),
@@ -12,7 +12,7 @@ export const alarmFollowSchema = z.object({
   /** An empty list means the targets whose `selected` is true. */
   targetIds: z.array(z.string()),
   /** Added to the published time, for clock apps that publish their alarm early. */
-  alarmCorrectionMin: z.literal(ALARM_CORRECTIONS_MIN),
+  alarmCorrectionMin: z.number().refine((minutes) => ALARM_CORRECTIONS_MIN.includes(minutes)),
   ignoredPackages: z.array(z.string()),
 });
 

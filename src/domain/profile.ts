@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { nameSchema } from './name';
 
@@ -18,8 +18,8 @@ export const PROFILE_RANGES = {
   autoOffMin: { min: 1, max: 120 },
 } satisfies Record<string, IntegerRange>;
 
-function createRangeSchema({ min, max }: IntegerRange): z.ZodInt {
-  return z.int().min(min).max(max);
+function createRangeSchema({ min, max }: IntegerRange): z.ZodNumber {
+  return z.number().int().min(min).max(max);
 }
 
 const profileColorSchema = z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ExportFailure } from './bridgeExport';
 import { timeOfDaySchema } from './localTime';
@@ -10,7 +10,7 @@ const scheduleInputSchema = z.object({
   /** The wake time, in the phone's current time zone. */
   time: timeOfDaySchema,
   /** The days of the wake time; 0 is Sunday. */
-  weekdays: z.array(z.int().min(0).max(6)).min(1, 'Choose at least one day'),
+  weekdays: z.array(z.number().int().min(0).max(6)).min(1, 'Choose at least one day'),
   enabled: z.boolean(),
   profileId: z.string().min(1),
   targetIds: z.array(z.string()),
@@ -31,7 +31,7 @@ export interface CustomSchedule extends ScheduleInput {
   exportFailure: ExportFailure | null;
 }
 
-export function getScheduleSchema(iftttOnlyMode: boolean): z.ZodType<ScheduleInput, ScheduleInput> {
+export function getScheduleSchema(iftttOnlyMode: boolean): z.ZodType<ScheduleInput> {
   return iftttOnlyMode ? scheduleInputSchema : scheduleWithLightsSchema;
 }
 

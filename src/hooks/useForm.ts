@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { useState } from 'react';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 export interface Form<Values> {
   values: Values;
@@ -15,7 +15,7 @@ export interface Form<Values> {
 }
 
 export function useForm<Values extends object>(
-  schema: z.ZodType<Values, Values>,
+  schema: z.ZodType<Values>,
   initialValues: Values | (() => Values),
 ): Form<Values> {
   const [baseline, setBaseline] = useState(initialValues);

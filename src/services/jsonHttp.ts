@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { TransportError, type HttpRequest, type HttpResponse } from '@/platform/network';
 
@@ -43,7 +43,7 @@ export function parseJsonBody(response: HttpResponse): unknown {
   }
 }
 
-export function validateBody<Body>(body: unknown, schema: z.ZodType<Body>): Body {
+export function validateBody<Body>(body: unknown, schema: z.ZodType<Body, z.ZodTypeDef, unknown>): Body {
   const result = schema.safeParse(body);
   if (!result.success) throw new ConnectionError('badResponse', 'Response body does not match its schema');
   return result.data;

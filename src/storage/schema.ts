@@ -1,6 +1,5 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { AlarmFollow } from '@/domain/alarmFollow';
 import type { AlarmTracking } from '@/domain/alarmTracking';
 import type { BridgeProgram, ExportFailure, ExportMode } from '@/domain/bridgeExport';
 import type { Bridge, LifxAccount, LightSource } from '@/domain/connection';
@@ -78,7 +77,7 @@ export const alarmFollow = sqliteTable('alarm_follow', {
   activeStart: text().notNull(),
   activeEnd: text().notNull(),
   targetIds: text(JSON_TEXT).$type<string[]>().notNull(),
-  alarmCorrectionMin: integer().$type<AlarmFollow['alarmCorrectionMin']>().notNull(),
+  alarmCorrectionMin: integer().notNull(),
   ignoredPackages: text(JSON_TEXT).$type<string[]>().notNull(),
 });
 

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { createErrorItem, createSuccessItem, type ResourceRequest, type ResultItem } from './hueResults';
 
@@ -10,7 +10,7 @@ export function findFreeId(resources: ReadonlyMap<string, unknown>): string {
 }
 
 interface TableOptions<Resource> {
-  schema: z.ZodType<Resource>;
+  schema: z.ZodType<Resource, z.ZodTypeDef, unknown>;
   capacity: number;
   fullError: 'groupTableFull' | 'scheduleTableFull';
 }

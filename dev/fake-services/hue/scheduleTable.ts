@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createErrorItem, type ResourceRequest, type ResultItem } from './hueResults';
 import { ResourceTable } from './resourceTable';

@@ -1,16 +1,16 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { JsonObject } from '../fakeService';
 import type { FakeHueLight } from './fakeHueLight';
 import { createErrorItem, createSuccessItem, type ResourceRequest, type ResultItem } from './hueResults';
 
-const uint16Schema = z.int().min(0).max(65535);
+const uint16Schema = z.number().int().min(0).max(65535);
 const coordinateSchema = z.number().min(0).max(1);
 const parametersSchema = z.object({
   on: z.boolean(),
-  bri: z.int().min(1).max(254),
+  bri: z.number().int().min(1).max(254),
   hue: uint16Schema,
-  sat: z.int().min(0).max(254),
+  sat: z.number().int().min(0).max(254),
   xy: z.tuple([coordinateSchema, coordinateSchema]),
   ct: uint16Schema,
   transitiontime: uint16Schema,

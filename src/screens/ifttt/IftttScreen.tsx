@@ -25,7 +25,7 @@ const EVENT_FIELDS = [
 
 const inputWithKeySchema = iftttInputSchema.refine(({ key }) => key !== '', {
   path: ['key'],
-  error: 'Paste your Webhooks key',
+  message: 'Paste your Webhooks key',
 });
 
 export function IftttScreen(): ReactNode {

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';

@@ -1,21 +1,26 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const MAX_PORT = 65535;
 /** Keeping port 80 would make the HTTPS attempt fail, and downgrade a bridge that supports HTTPS. */
 const DEFAULT_PORTS = [80, 443];
 const HOST_AND_PORT_PATTERN = /^(\[.+\]|[^:]+)(?::(\d+))?$/;
+const HOST_NAME_PATTERN = /^[a-z\d][a-z\d-]*(\.[a-z\d][a-z\d-]*)*\.?$/i;
+
+function isIpAddress(text: string, version: 'v4' | 'v6'): boolean {
+  return z.string().ip({ version }).safeParse(text).success;
+}
 
 function normalizeIpv6(text: string): string | null {
   const addressWithoutZone = text.replace(/%\w+$/, '');
-  return z.regexes.ipv6.test(addressWithoutZone) ? `[${text}]` : null;
+  return isIpAddress(addressWithoutZone, 'v6') ? `[${text}]` : null;
 }
 
 function normalizeHost(host: string): string | null {
   if (host.startsWith('[')) return normalizeIpv6(host.slice(1, -1));
-  if (!/^[\d.]+$/.test(host)) return z.regexes.hostname.test(host) ? host : null;
+  if (!/^[\d.]+$/.test(host)) return HOST_NAME_PATTERN.test(host) ? host : null;
   // A resolver can read a number with a leading zero as octal.
   const ipv4 = host.replace(/\b0+(?=\d)/g, '').replace(/\.$/, '');
-  return z.regexes.ipv4.test(ipv4) ? ipv4 : null;
+  return isIpAddress(ipv4, 'v4') ? ipv4 : null;
 }
 
 /** Returns the host, with its port unless that is a default one, or null if `text` is not an address. */

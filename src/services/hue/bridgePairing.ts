@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { BridgeEndpoint } from '@/domain/connection';
 import { SECOND_MS } from '@/domain/localTime';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { validateBody } from '../jsonHttp';
 import type { HueClient } from './hueClient';
@@ -6,7 +6,7 @@ import { groupSchema, type HueGroup } from './hueGroups';
 import { createResultError, HUE_ERROR_TYPES, type HueResult } from './hueResults';
 
 // Only the description is required, so that a schedule that another app has altered is still recognized.
-const scheduleSchema = z.looseObject({ description: z.string() });
+const scheduleSchema = z.object({ description: z.string() }).passthrough();
 
 type Collection = 'schedules' | 'groups';
 

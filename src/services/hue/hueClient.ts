@@ -1,5 +1,5 @@
 import { Semaphore } from 'async-mutex';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { BridgeEndpoint } from '@/domain/connection';
 import type { EngineDependencies } from '@/platform/dependencies';
@@ -29,7 +29,10 @@ export class HueClient {
     return `/api/${encodeURIComponent(this.username)}${path}`;
   }
 
-  async readResource<Resource>(path: string, schema: z.ZodType<Resource>): Promise<Resource> {
+  async readResource<Resource>(
+    path: string,
+    schema: z.ZodType<Resource, z.ZodTypeDef, unknown>,
+  ): Promise<Resource> {
     const body = await this.requestSlots.runExclusive(() => this.sendRequest({ method: 'GET', path }));
     if (Array.isArray(body)) throw createResultError(parseResult(body));
     return validateBody(body, schema);
@@ -38,7 +41,7 @@ export class HueClient {
   /** Returns the entries of a collection with their ids, and omits those that do not match `schema`. */
   async listResources<Resource extends object>(
     path: string,
-    schema: z.ZodType<Resource>,
+    schema: z.ZodType<Resource, z.ZodTypeDef, unknown>,
   ): Promise<(Resource & { id: string })[]> {
     const collection = await this.readResource(path, collectionSchema);
     return Object.entries(collection).flatMap(([id, entry]) => {

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { DesiredExport } from '@/domain/bridgeExport';
 

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { MINUTE_MS, SECOND_MS } from '@/domain/localTime';
 import type { EngineDependencies } from '@/platform/dependencies';
@@ -31,7 +31,7 @@ export class LifxClient {
   async sendRequest<Body>(
     method: HttpRequest['method'],
     path: string,
-    responseSchema: z.ZodType<Body>,
+    responseSchema: z.ZodType<Body, z.ZodTypeDef, unknown>,
     body: object | null = null,
   ): Promise<Body | null> {
     // The transport would report an invalid header value as a network failure.
