@@ -1,13 +1,16 @@
 import type { LightChange } from '@dev/fake-services/fakeLight';
 
 import { defineInvariant } from './invariant';
-import { REACTION_TIME_MS } from './reactionTime';
+import { getForcedDelayMs, REACTION_TIME_MS } from './reactionTime';
 import {
   getPlayedPeriod,
+  getRunEnd,
+  hasDeath,
   hasRunEvent,
   isDrivenByBridge,
   listLightChanges,
   wasPlayedByBridgeAlone,
+  wasStateLost,
 } from './recordQueries';
 import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
 import {
@@ -66,12 +69,29 @@ export const lightOffAfterAutoOff = defineInvariant<AutoOffCase>({
         ({ origin, on, timestamp }) => origin === 'user' && on && timestamp >= getPlayedPeriod(run).startAt,
       ),
     phoneClockWrong: ({ run, light }, { scenario }) =>
-      isDrivenByBridge(run, light) && isClockWrong(scenario, run.endAt),
+      isDrivenByBridge(run, light) &&
+      [run.startAt, run.endAt].some((timestamp) => isClockWrong(scenario, timestamp)),
     /** The user withdrew the schedule after the phone's auto-off time and before the bridge's. */
     editedAtAutoOff: ({ run, light, timestamp }, { scenario }) =>
       isDrivenByBridge(run, light) &&
       hasEvent(scenario, SCHEDULE_EDIT_TYPES, { startAt: run.endAt, endAt: timestamp }),
-    loggedOverdue: ({ run }) => hasRunEvent(run, 'finalCommandOverdue'),
+    /** The process died between the two requests of the bulb's last step, so it differs from every step. */
+    halfAppliedIkeaStep({ run, light, changes }, record) {
+      const lastChange = changes.at(-1);
+      if (!light.isIkea || lastChange?.transitionSec !== 0 || !hasRunEvent(run, 'autoOffOmitted'))
+        return false;
+      return hasDeath(record, {
+        startAt: lastChange.timestamp,
+        endAt: lastChange.timestamp + REACTION_TIME_MS,
+      });
+    },
+    /** An auto-off that is more than 10 minutes late is not sent. */
+    loggedOverdue: ({ run }, record) =>
+      hasRunEvent(run, 'finalCommandOverdue') &&
+      (getForcedDelayMs(record, getRunEnd(run)) > 0 ||
+        hasDeath(record, { startAt: getRunEnd(run), endAt: run.endAt }) ||
+        hasEvent(record.scenario, ['shiftClock'], { startAt: record.scenario.startAt, endAt: run.endAt }) ||
+        wasStateLost(record, run)),
     loggedFailure: ({ run, light }, { scenario }) =>
       run.state === 'failed' && listFaults(scenario, run).some((fault) => breaksService(fault, light.source)),
     lightUnreachable: ({ light, timestamp }, { scenario }) =>

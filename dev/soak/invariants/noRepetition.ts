@@ -39,7 +39,8 @@ export const noRepeatedRun = defineInvariant<RunStart>({
     /** An alarm that was removed during its sunrise is a new alarm when it is set again. */
     alarmSetAgain: ({ earlierRuns }) => earlierRuns.every((run) => wasCancelled(run, 'alarmChanged')),
     /** The earlier run was closed when the clock was corrected, long before its real time. */
-    startedOnWrongClock: ({ earlierRuns }) => earlierRuns.every((run) => isDatedInFuture(run, run.closedAt)),
+    startedOnWrongClock: ({ earlierRuns }) =>
+      earlierRuns.every((run) => wasCancelled(run, 'clockChanged') && isDatedInFuture(run, run.closedAt)),
   },
   describeViolation: ({ occurrenceId }) => `A second run started: occurrenceId=${occurrenceId}`,
 });
