@@ -82,6 +82,17 @@ test('runs a missed occurrence that is ahead again after a move to the west', as
   expect(app.getBrightness()).toBe(100);
 });
 
+test('logs no occurrence from before the save after the clock was behind', async () => {
+  const app = await createScheduleApp('23:00');
+  app.phone.wallClock.setCurrentTime(app.clock.getCurrentTime() - DAY_MS);
+  await app.advanceClockBy(0);
+
+  app.phone.wallClock.setCurrentTime(app.clock.getCurrentTime());
+  await app.advanceClockBy(0);
+
+  expect(await app.getRuns()).toEqual([]);
+});
+
 test('logs each occurrence that passed while the phone was off', async () => {
   const app = await createScheduleApp('23:00');
 
