@@ -9,7 +9,7 @@ import type { LightTarget } from './light';
 import { HOUR_MS, MINUTE_MS, type ClockReading } from './localTime';
 import type { UpcomingRun } from './plannedRun';
 import type { SunriseProfile } from './profile';
-import { listWeekOccurrences } from './recurrence';
+import { getOutcomes, listWeekOccurrences } from './recurrence';
 import type { CustomSchedule } from './schedule';
 import { expandTargets } from './targetExpansion';
 import { getRunEnd, planTimeline } from './timeline';
@@ -117,7 +117,7 @@ function getWaitingMode(
   const occurrence = findBridgeOccurrence(schedule, data, clock);
   if (!schedule.enabled || !occurrence || occurrence.isNearOffsetChange) return 'disabled';
   // An occurrence that the bridge played alone may still await the bridge's auto-off.
-  const wasPlayedByBridge = findById(data.occurrences, occurrence.key)?.outcome === 'playedByBridge';
+  const wasPlayedByBridge = getOutcomes(data.occurrences).get(occurrence.key) === 'playedByBridge';
   if (wasPlayedByBridge || clock.now >= occurrence.endsAt) return record?.mode ?? 'disabled';
 
   const run = upcomingRuns.find(({ occurrenceKey }) => occurrenceKey === occurrence.key);

@@ -8,12 +8,11 @@ import { listActiveExports } from './exportPlanning';
 import type { LightTarget } from './light';
 import type { ClockReading } from './localTime';
 import type { PlannedRun, RunRequest, UpcomingRun } from './plannedRun';
-import { listOccurrences, type OccurrenceRecord } from './recurrence';
+import { getOutcomes, listOccurrences, type Outcomes } from './recurrence';
 import { getScheduleName, type CustomSchedule } from './schedule';
 import { expandTargets, findTargets, getFollowTargetIds } from './targetExpansion';
 import { planTimeline } from './timeline';
 
-type Outcomes = Map<string, OccurrenceRecord['outcome']>;
 type RunTargets = Pick<RunRequest, 'lights' | 'targetNames'>;
 
 // Memoized so that consecutive plans share their arrays, which makes them cheap to compare.
@@ -86,7 +85,7 @@ function planScheduleRuns(
  * wake time.
  */
 export function planRuns(data: AppData, clock: ClockReading): UpcomingRun[] {
-  const outcomes: Outcomes = new Map(data.occurrences.map((record) => [record.id, record.outcome]));
+  const outcomes = getOutcomes(data.occurrences);
   const scheduleRuns = data.schedules
     .filter((schedule) => schedule.enabled)
     .flatMap((schedule) => planScheduleRuns(schedule, data, outcomes, clock));

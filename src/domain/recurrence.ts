@@ -1,3 +1,5 @@
+import { weakMapMemoize } from 'reselect';
+
 import { getLocalTime, getWeekday, parseTimeOfDay, resolveLocalTime, type ClockReading } from './localTime';
 import type { CustomSchedule } from './schedule';
 import { MAX_OVERDUE_MS } from './timeline';
@@ -19,6 +21,14 @@ export interface OccurrenceRecord {
   /** `missed` and `playedByBridge` occurrences were over when the app first saw them. */
   outcome: 'started' | 'skipped' | 'clash' | 'missed' | 'playedByBridge';
 }
+
+/** By occurrence key. */
+export type Outcomes = ReadonlyMap<string, OccurrenceRecord['outcome']>;
+
+// Memoized so that the cost of a reconcile does not grow with the number of records.
+export const getOutcomes = weakMapMemoize(
+  (records: OccurrenceRecord[]): Outcomes => new Map(records.map((record) => [record.id, record.outcome])),
+);
 
 /** Returns the occurrences of the 7 local days that begin `firstDayOffset` days from today. */
 export function listWeekOccurrences(

@@ -1,12 +1,6 @@
 import { createInstant } from '../time';
 import { defineInvariant } from './invariant';
-import {
-  hasDeath,
-  isDatedInFuture,
-  wasCancelled,
-  wasPlayedByBridgeAlone,
-  wasStateLost,
-} from './recordQueries';
+import { hasDeath, wasCancelled, wasPlayedByBridgeAlone, wasStateLost } from './recordQueries';
 import { getRunOccurrenceId } from './wakeTimes';
 import type { ObservedRun, SoakRecord } from '../replay/soakRecord';
 
@@ -38,9 +32,6 @@ export const noRepeatedRun = defineInvariant<RunStart>({
   exemptions: {
     /** An alarm that was removed during its sunrise is a new alarm when it is set again. */
     alarmSetAgain: ({ earlierRuns }) => earlierRuns.every((run) => wasCancelled(run, 'alarmChanged')),
-    /** The earlier run was closed when the clock was corrected, long before its real time. */
-    startedOnWrongClock: ({ earlierRuns }) =>
-      earlierRuns.every((run) => wasCancelled(run, 'clockChanged') && isDatedInFuture(run, run.closedAt)),
   },
   describeViolation: ({ occurrenceId }) => `A second run started: occurrenceId=${occurrenceId}`,
 });

@@ -6,7 +6,7 @@ import { findById, removeById } from '@/domain/collections';
 import { listActiveExports } from '@/domain/exportPlanning';
 import { MINUTE_MS, type ClockReading } from '@/domain/localTime';
 import type { OpenRun } from '@/domain/openRun';
-import { matchesScheduleTime } from '@/domain/recurrence';
+import { getOutcomes, matchesScheduleTime } from '@/domain/recurrence';
 
 import type { EngineState } from '../engineState';
 import { addRunEvent } from './runEvents';
@@ -19,7 +19,7 @@ export function observeAlarm(
 ): AlarmObservation {
   const { pending } = state.alarmTracking;
   const hasStartedRun =
-    pending !== null && findById(state.occurrences, getAlarmKey(pending))?.outcome === 'started';
+    pending !== null && getOutcomes(state.occurrences).get(getAlarmKey(pending)) === 'started';
   return { published, follow: state.follow, clock, hasStartedRun };
 }
 
