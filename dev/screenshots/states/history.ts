@@ -46,4 +46,22 @@ export const states: ScreenshotState[] = [
   createDetailState('history-detail-completed', 'Completed'),
   createDetailState('history-detail-failed', "didn't answer"),
   createDetailState('history-detail-clash', 'lights in use'),
+  {
+    name: 'history-detail-phone-off',
+    prepareState: async (driver) => {
+      await driver.resetApp({
+        schedules: [
+          { id: 'work', name: 'Work', time: '07:00', targetIds: ['bedside', 'floor'], exportToBridge: true },
+        ],
+      });
+      await driver.changeEnvironment(async (environment) => {
+        environment.phone.powerOff();
+        await environment.advanceClockTo('09:00');
+        environment.phone.powerOn();
+        environment.phone.openApp();
+      });
+      await openHistory(driver);
+      await driver.pressButton('stayed off');
+    },
+  },
 ];

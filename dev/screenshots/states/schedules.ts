@@ -10,6 +10,10 @@ export const states: ScreenshotState[] = [
   createSchedulesState('schedules-follow-off', { follow: { enabled: false } }),
   createSchedulesState('schedules-alarm-clash', {}, (driver) => driver.setAlarm('07:20')),
   createSchedulesState('schedules-ifttt-only', { iftttOnlyMode: true }),
+  createSchedulesState('schedules-export-paused', { schedules: [LONG_RUN] }, async (driver) => {
+    await driver.changeEnvironment((environment) => environment.runCommand((engine) => engine.skipNextRun()));
+    await driver.page.getByText('Paused on the bridge').scrollIntoViewIfNeeded();
+  }),
   createSchedulesState('schedules-skipped', {}, async (driver) => {
     await driver.changeEnvironment((environment) => environment.runCommand((engine) => engine.skipNextRun()));
     await driver.getControl('button', 'Undo').scrollIntoViewIfNeeded();
