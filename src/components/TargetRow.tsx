@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { LightTarget } from '@/domain/light';
+import { canShowSunrise } from '@/domain/targetExpansion';
 import { formatCount, joinDetails } from '@/hooks/textFormat';
 
 import { Row, type RowProps } from './Row';
@@ -22,13 +23,8 @@ function getLightAppearance({ lightType, minKelvin, maxKelvin }: LightTarget): T
     case 'dimmable':
       return { subtitle: 'Dimmable · brightness only', iconColor: 'text' };
     default:
-      return { subtitle: `Colour · ${roundKelvin(minKelvin)}–${roundKelvin(maxKelvin)} K` };
+      return { subtitle: `Colour · ${minKelvin}–${maxKelvin} K` };
   }
-}
-
-/** A bridge reports its range in mired, which converts to values such as 6536 K. */
-function roundKelvin(kelvin: number): number {
-  return Math.round(kelvin / 100) * 100;
 }
 
 function getWarningAppearance(subtitle: string): TargetAppearance {
@@ -42,10 +38,6 @@ function getAppearance(target: LightTarget): TargetAppearance {
     return { subtitle: "On/off only · can't show a sunrise", icon: 'power-outline', iconColor: 'disabled' };
   if (!target.reachable) return getWarningAppearance('Not responding. Is it switched on?');
   return getLightAppearance(target);
-}
-
-function canShowSunrise({ missing, lightType }: LightTarget): boolean {
-  return !missing && lightType !== 'onOff';
 }
 
 interface TargetRowProps {

@@ -21,7 +21,6 @@ export interface PlannedRun extends RunRequest {
   trigger: 'alarm' | 'schedule';
   occurrenceKey: string;
   alarmAt: number;
-  /** The skip can be undone until `timeline.runStart`. */
   skipped: boolean;
 }
 
@@ -40,4 +39,8 @@ export interface UpcomingRun extends PlannedRun {
 /** Returns the earliest run that is neither skipped nor predicted to lose a clash. */
 export function findNextRun(upcomingRuns: readonly UpcomingRun[]): UpcomingRun | undefined {
   return upcomingRuns.find((run) => !run.skipped && run.clash === null);
+}
+
+export function canUndoSkip({ skipped, timeline }: PlannedRun, now: number): boolean {
+  return skipped && now < timeline.runStart;
 }

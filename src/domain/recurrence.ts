@@ -1,10 +1,15 @@
 import { weakMapMemoize } from 'reselect';
 
-import { getLocalTime, getWeekday, parseTimeOfDay, resolveLocalTime, type ClockReading } from './localTime';
+import {
+  DAYS_PER_WEEK,
+  getLocalTime,
+  getWeekday,
+  parseTimeOfDay,
+  resolveLocalTime,
+  type ClockReading,
+} from './localTime';
 import type { CustomSchedule } from './schedule';
 import { MAX_OVERDUE_MS } from './timeline';
-
-const DAYS_PER_WEEK = 7;
 
 export interface Occurrence {
   /** Derived from the schedule, local date and time, so it survives clock and time zone changes. */

@@ -1,15 +1,22 @@
 import type { AlarmFollow } from './alarmFollow';
 import type { LightTarget } from './light';
 
-export function getFollowTargetIds(follow: AlarmFollow, targets: readonly LightTarget[]): string[] {
-  if (follow.targetIds.length > 0) return follow.targetIds;
+export function getSelectedTargetIds(targets: readonly LightTarget[]): string[] {
   return targets.filter((target) => target.selected).map((target) => target.id);
+}
+
+export function getFollowTargetIds(follow: AlarmFollow, targets: readonly LightTarget[]): string[] {
+  return follow.targetIds.length > 0 ? follow.targetIds : getSelectedTargetIds(targets);
 }
 
 /** Returns the targets in `targetIds` that still exist on their connection. */
 export function findTargets(targetIds: readonly string[], targets: readonly LightTarget[]): LightTarget[] {
   const ids = new Set(targetIds);
   return targets.filter((target) => ids.has(target.id) && !target.missing);
+}
+
+export function canShowSunrise({ missing, lightType }: LightTarget): boolean {
+  return !missing && lightType !== 'onOff';
 }
 
 function containsLight(target: LightTarget, light: LightTarget): boolean {
@@ -25,8 +32,7 @@ export function expandTargets(targetIds: readonly string[], targets: readonly Li
   return targets.filter(
     (light) =>
       light.kind === 'light' &&
-      light.lightType !== 'onOff' &&
-      !light.missing &&
+      canShowSunrise(light) &&
       chosenTargets.some((target) => containsLight(target, light)),
   );
 }

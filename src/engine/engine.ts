@@ -1,32 +1,27 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AlarmFollow } from '@/domain/alarmFollow';
+import type { AppData } from '@/domain/appData';
 import type { ExportFailure, ExportStatus } from '@/domain/bridgeExport';
-import type { BridgeEndpoint, Connection } from '@/domain/connection';
+import type { BridgeEndpoint } from '@/domain/connection';
 import type { LogEntry } from '@/domain/diagnosticLog';
-import type { IftttConfig, IftttInput } from '@/domain/ifttt';
+import type { IftttInput } from '@/domain/ifttt';
 import type { IncomingIntent } from '@/domain/intents';
-import type { LightTarget } from '@/domain/light';
 import type { OpenRun } from '@/domain/openRun';
 import type { PhoneAlarmStatus } from '@/domain/phoneAlarmStatus';
 import type { UpcomingRun } from '@/domain/plannedRun';
 import type { SunriseProfile } from '@/domain/profile';
 import type { RunLog } from '@/domain/runLog';
-import type { CustomSchedule, ScheduleInput } from '@/domain/schedule';
+import type { ScheduleInput } from '@/domain/schedule';
 import type { AppSettings } from '@/domain/settings';
 import type { PermissionState } from '@/platform/permissions';
 import type { ProbeResult } from '@/services/hue/bridgePairing';
 
 /** What the UI shows. A field keeps its reference until its content changes. */
-export interface EngineStatus {
-  connections: Connection[];
-  targets: LightTarget[];
-  profiles: SunriseProfile[];
-  follow: AlarmFollow;
-  /** Oldest first. */
-  schedules: CustomSchedule[];
-  ifttt: IftttConfig;
-  settings: AppSettings;
+export interface EngineStatus extends Pick<
+  AppData,
+  'connections' | 'targets' | 'profiles' | 'follow' | 'schedules' | 'ifttt' | 'settings'
+> {
   permissions: PermissionState;
   phoneAlarm: PhoneAlarmStatus;
   /** Every package that has published an alarm, ignored ones included. */

@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  DAYS_PER_WEEK,
   formatClockTime,
   getLocalTime,
   type GetUtcOffsetMs,
@@ -12,7 +13,6 @@ import {
 import { formatCount } from './textFormat';
 
 const NO_BREAK_SPACE = '\u00A0';
-const DAYS_PER_WEEK = 7;
 const FIRST_SUNDAY_EPOCH_DAY = 3;
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 

@@ -10,6 +10,11 @@ export interface PermissionState {
 
 export type PermissionKind = keyof PermissionState;
 
+/** A permission that is not required is not denied. */
+export function isPermissionDenied(state: PermissionState[PermissionKind]): boolean {
+  return state === false || state === 'denied';
+}
+
 export interface Permissions {
   getPermissionState(): Promise<PermissionState>;
   /**

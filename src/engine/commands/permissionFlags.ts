@@ -1,4 +1,4 @@
-import type { PermissionState } from '@/platform/permissions';
+import { isPermissionDenied, type PermissionState } from '@/platform/permissions';
 
 import type { EngineContext } from '../engineContext';
 
@@ -7,7 +7,7 @@ export async function recordPermissions(
   { store, logger }: EngineContext,
   permissions: PermissionState,
 ): Promise<void> {
-  const overlayGranted = permissions.overlay !== 'denied';
+  const overlayGranted = !isPermissionDenied(permissions.overlay);
   const { batteryExempt } = permissions;
   const { settings } = store.state;
   if (overlayGranted === settings.overlayGranted && batteryExempt === settings.batteryExempt) return;

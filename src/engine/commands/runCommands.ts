@@ -1,7 +1,7 @@
 import { findById, getById, removeById } from '@/domain/collections';
 import { SECOND_MS } from '@/domain/localTime';
 import type { OpenRun } from '@/domain/openRun';
-import { findNextRun, type RunRequest, type UpcomingRun } from '@/domain/plannedRun';
+import { canUndoSkip, findNextRun, type RunRequest, type UpcomingRun } from '@/domain/plannedRun';
 import { planRuns } from '@/domain/planning';
 import type { SunriseProfile } from '@/domain/profile';
 import { STEP_INTERVAL_MS } from '@/domain/timeline';
@@ -73,7 +73,7 @@ function undoSkip(context: EngineContext, occurrenceKey: string): Promise<void> 
     const { state } = context.store;
     const clock = readClock(context.dependencies.clock);
     const run = planRuns(state, clock).find((candidate) => candidate.occurrenceKey === occurrenceKey);
-    if (!run?.skipped || clock.now >= run.timeline.runStart) return;
+    if (!run || !canUndoSkip(run, clock.now)) return;
 
     draft.deletedRunIds.push(getById(state.occurrences, occurrenceKey).runId);
     draft.occurrences = removeById(state.occurrences, occurrenceKey);

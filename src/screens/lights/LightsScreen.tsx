@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { TabScreen } from '@/components/TabScreen';
-import { expandTargets } from '@/domain/targetExpansion';
+import { expandTargets, getSelectedTargetIds } from '@/domain/targetExpansion';
 import type { EngineStatus } from '@/engine/engine';
 import { formatCount } from '@/hooks/textFormat';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -14,8 +14,7 @@ import { useEngineStatus } from '@/hooks/useEngineStatus';
 import { LightList } from './LightList';
 
 function countSelectedLights({ targets }: EngineStatus): number {
-  const selectedIds = targets.filter((target) => target.selected).map((target) => target.id);
-  return expandTargets(selectedIds, targets).length;
+  return expandTargets(getSelectedTargetIds(targets), targets).length;
 }
 
 function SelectionCount(): ReactNode {

@@ -2,9 +2,10 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 
 import { useEngine } from '@/hooks/useEngine';
 import { useEngineStatus } from '@/hooks/useEngineStatus';
+import { isPermissionDenied } from '@/platform/permissions';
 
 import { GateStepScreen } from './GateStepScreen';
-import { type GateStep, getGateSteps, isStepGranted } from './gateSteps';
+import { type GateStep, getGateSteps } from './gateSteps';
 
 /** Renders `children` only when no permission step is pending. */
 export function PermissionGate({ children }: PropsWithChildren): ReactNode {
@@ -14,7 +15,9 @@ export function PermissionGate({ children }: PropsWithChildren): ReactNode {
   const [skippedSteps, setSkippedSteps] = useState<GateStep[]>([]);
 
   const steps = getGateSteps(permissions, isGateCompleted);
-  const pendingStep = steps.find((step) => !isStepGranted(step, permissions) && !skippedSteps.includes(step));
+  const pendingStep = steps.find(
+    (step) => isPermissionDenied(permissions[step]) && !skippedSteps.includes(step),
+  );
 
   useEffect(() => {
     if (pendingStep || isGateCompleted) return;

@@ -10,7 +10,3 @@ export function getGateSteps(permissions: PermissionState, isGateCompleted: bool
     step === 'overlay' ? permissions.overlay !== 'notRequired' : !isGateCompleted,
   );
 }
-
-export function isStepGranted(step: GateStep, permissions: PermissionState): boolean {
-  return step === 'overlay' ? permissions.overlay !== 'denied' : permissions[step];
-}

@@ -7,7 +7,7 @@ import { useCommand } from '@/hooks/useCommand';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useEngine } from '@/hooks/useEngine';
 import { useEngineStatus } from '@/hooks/useEngineStatus';
-import type { PermissionKind } from '@/platform/permissions';
+import { isPermissionDenied, type PermissionKind } from '@/platform/permissions';
 
 interface PermissionText extends Pick<RowProps, 'icon' | 'title'> {
   grantedText: string;
@@ -61,7 +61,7 @@ export function PermissionRow({ kind }: { kind: PermissionKind }): ReactNode {
   });
 
   if (state === 'notRequired') return null;
-  if (state === true || state === 'granted') {
+  if (!isPermissionDenied(state)) {
     return (
       <Row {...rowProps} subtitle={grantedText} trailing={<Icon name="checkmark-circle" color="success" />} />
     );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
-import type { UpcomingRun } from '@/domain/plannedRun';
+import { canUndoSkip, type UpcomingRun } from '@/domain/plannedRun';
 import { capitalizeText } from '@/hooks/textFormat';
 import { useCommand } from '@/hooks/useCommand';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -16,7 +16,7 @@ export function SkipRow({ run }: { run: UpcomingRun }): ReactNode {
   const { formatDay, formatTime } = useTimeFormat();
   const [skipRun] = useCommand('skip the sunrise', () => engine.skipRun(run.occurrenceKey));
   const [undoSkip] = useCommand('undo the skip', () => engine.undoSkip(run.occurrenceKey));
-  const undoButton = now < run.timeline.runStart && <Button variant="text" label="Undo" onPress={undoSkip} />;
+  const undoButton = canUndoSkip(run, now) && <Button variant="text" label="Undo" onPress={undoSkip} />;
   return (
     <Row
       icon="play-skip-forward-outline"

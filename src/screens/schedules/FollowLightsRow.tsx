@@ -6,7 +6,7 @@ import { RadioRow } from '@/components/SelectionRows';
 import { TargetPicker } from '@/components/TargetPicker';
 import { cardNoteStyle } from '@/components/cardNoteStyle';
 import type { AlarmFollow } from '@/domain/alarmFollow';
-import { getFollowTargetIds } from '@/domain/targetExpansion';
+import { getFollowTargetIds, getSelectedTargetIds } from '@/domain/targetExpansion';
 import { formatTargetNames } from '@/hooks/scheduleFormat';
 import { useEngineStatus } from '@/hooks/useEngineStatus';
 
@@ -22,7 +22,7 @@ export function FollowLightsRow({ follow, onChange }: FollowLightsRowProps): Rea
   // Null while the picker is closed.
   const [draftIds, setDraftIds] = useState<string[] | null>(null);
   const pickerIds = draftIds ?? follow.targetIds;
-  const selectedNames = formatTargetNames(getFollowTargetIds({ ...follow, targetIds: [] }, targets), targets);
+  const selectedNames = formatTargetNames(getSelectedTargetIds(targets), targets);
 
   function closePicker(): void {
     onChange(pickerIds);

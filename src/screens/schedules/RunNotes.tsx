@@ -6,7 +6,7 @@ import { Divider } from '@/components/Card';
 import { InlineNote } from '@/components/InlineNote';
 import { cardNoteStyle } from '@/components/cardNoteStyle';
 import { sizes, spacing } from '@/constants/theme';
-import type { UpcomingRun } from '@/domain/plannedRun';
+import { canUndoSkip, type UpcomingRun } from '@/domain/plannedRun';
 import { formatClashCause } from '@/hooks/textFormat';
 import { useClashSummaries } from '@/hooks/useClashSummaries';
 import { useCommand } from '@/hooks/useCommand';
@@ -48,7 +48,7 @@ function SkipNote({ run }: { run: UpcomingRun }): ReactNode {
         <InlineNote icon="play-skip-forward-outline" style={styles.skipNote}>
           {`Skipped ${formatDayPhrase(run.alarmAt, now)}`}
         </InlineNote>
-        {now < run.timeline.runStart && <Button variant="text" label="Undo" onPress={undoSkip} />}
+        {canUndoSkip(run, now) && <Button variant="text" label="Undo" onPress={undoSkip} />}
       </View>
     </>
   );

@@ -2,6 +2,7 @@ import type { AlarmFollow } from '@/domain/alarmFollow';
 import type { IftttConfig } from '@/domain/ifttt';
 import type { EngineStatus } from '@/engine/engine';
 import { formatCount, joinDetails } from '@/hooks/textFormat';
+import { isPermissionDenied } from '@/platform/permissions';
 
 interface SettingValues {
   profiles: string;
@@ -28,9 +29,7 @@ function formatIfttt({ hasKey, enabled }: IftttConfig): string {
 }
 
 export function getSettingValues(status: EngineStatus): SettingValues {
-  const deniedCount = Object.values(status.permissions).filter(
-    (state) => state === false || state === 'denied',
-  ).length;
+  const deniedCount = Object.values(status.permissions).filter(isPermissionDenied).length;
   return {
     profiles: formatCount(status.profiles.length, 'profile'),
     history: status.lastFailedRun ? 'Sunrise failed' : undefined,

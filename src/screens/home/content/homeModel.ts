@@ -18,7 +18,7 @@ export interface HomeInput extends EngineStatus {
 
 export type HomeAction =
   | { type: 'openTab'; tab: keyof TabParamList }
-  | { type: 'openScreen'; screen: 'AlarmSource' | 'DebugMenu' | 'History' | 'Permissions' }
+  | { type: 'openScreen'; screen: 'AlarmSource' | 'DebugMenu' | 'Permissions' }
   | { type: 'editSchedule'; scheduleId?: string }
   | { type: 'reconnect'; connection: Connection }
   | { type: 'openClockApp'; packageName: string | null }

@@ -1,4 +1,4 @@
-import { findNextRun, type UpcomingRun } from '@/domain/plannedRun';
+import { canUndoSkip, findNextRun, type UpcomingRun } from '@/domain/plannedRun';
 import { getHoldEnd } from '@/domain/timeline';
 import { formatClashCause, formatNames, joinDetails } from '@/hooks/textFormat';
 
@@ -15,14 +15,13 @@ function createUpcomingRow(run: UpcomingRun, isNextRun: boolean, input: HomeInpu
     return {
       ...row,
       subtitle: run.trigger === 'alarm' ? 'Skipped, but the alarm rings' : `Skipped ${day}`,
-      button:
-        input.now < run.timeline.runStart
-          ? {
-              label: 'Undo',
-              accessibilityLabel: `Undo skipping ${row.title}`,
-              action: { type: 'undoSkip', occurrenceKey },
-            }
-          : undefined,
+      button: canUndoSkip(run, input.now)
+        ? {
+            label: 'Undo',
+            accessibilityLabel: `Undo skipping ${row.title}`,
+            action: { type: 'undoSkip', occurrenceKey },
+          }
+        : undefined,
     };
   }
   if (clash) {
