@@ -33,7 +33,6 @@ function openDestination(
   destination: NotificationDestination,
 ): void {
   if (destination.screen === 'runDetail') navigation.navigate('RunDetail', { runId: destination.runId });
-  else if (destination.screen === 'permissions') navigation.navigate('Permissions');
   else navigation.navigate('Tabs', { screen: DESTINATION_TABS[destination.screen] }, { pop: true });
 }
 

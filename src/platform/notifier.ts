@@ -7,7 +7,7 @@ export interface ServiceNotification {
 
 /** The screen that a press on a notification opens. */
 export type NotificationDestination =
-  { screen: 'home' | 'lights' | 'schedules' | 'permissions' } | { screen: 'runDetail'; runId: string };
+  { screen: 'home' | 'lights' | 'schedules' } | { screen: 'runDetail'; runId: string };
 
 export type AlertKind = 'failure' | 'readiness';
 
