@@ -4,10 +4,18 @@ const MAX_PORT = 65535;
 /** Keeping port 80 would make the HTTPS attempt fail, and downgrade a bridge that supports HTTPS. */
 const DEFAULT_PORTS = [80, 443];
 const HOST_AND_PORT_PATTERN = /^(\[.+\]|[^:]+)(?::(\d+))?$/;
-const HOST_NAME_PATTERN = /^[a-z\d][a-z\d-]*(\.[a-z\d][a-z\d-]*)*\.?$/i;
+const HOST_LABEL_PATTERN = /^(?!-)[a-z\d-]{0,62}[a-z\d]$/;
+const MAX_HOST_NAME_LENGTH = 253;
 
 function isIpAddress(text: string, version: 'v4' | 'v6'): boolean {
   return z.string().ip({ version }).safeParse(text).success;
+}
+
+function isHostName(text: string): boolean {
+  const name = text.replace(/\.$/, '');
+  return (
+    name.length <= MAX_HOST_NAME_LENGTH && name.split('.').every((label) => HOST_LABEL_PATTERN.test(label))
+  );
 }
 
 function normalizeIpv6(text: string): string | null {
@@ -17,7 +25,7 @@ function normalizeIpv6(text: string): string | null {
 
 function normalizeHost(host: string): string | null {
   if (host.startsWith('[')) return normalizeIpv6(host.slice(1, -1));
-  if (!/^[\d.]+$/.test(host)) return HOST_NAME_PATTERN.test(host) ? host : null;
+  if (!/^[\d.]+$/.test(host)) return isHostName(host) ? host : null;
   // A resolver can read a number with a leading zero as octal.
   const ipv4 = host.replace(/\b0+(?=\d)/g, '').replace(/\.$/, '');
   return isIpAddress(ipv4, 'v4') ? ipv4 : null;
